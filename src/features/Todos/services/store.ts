@@ -1,0 +1,81 @@
+import {
+  type ReminderOffset,
+  reminderOf,
+  type Todo,
+  withDerivedFields,
+} from "@/features/Todos/services/todo";
+import { todosFormat } from "@/features/Todos/services/todoFile";
+import { atLocalTime, localDayAndTime } from "@/utils/functions/dates";
+import { editedRecord } from "@/utils/functions/records/record";
+import { cleanAndTrim } from "@/utils/functions/text";
+import { reportFailure, showToast } from "@/utils/services/feedback";
+import type { Reminder } from "@/utils/services/reminders";
+import { findRecord, saveRecord } from "@/utils/services/section/actions";
+import { syncCalendarEvent } from "@/utils/services/section/calendarLink";
+import { createSection } from "@/utils/services/section/createSection";
+import { t } from "@/utils/translates/i18n";
+
+export type TodoForm = {
+  title: string;
+  notes: string;
+  date: string;
+  time: string;
+  reminderOffsetMin: ReminderOffset;
+  isInCalendar: boolean;
+};
+
+export const todos = createSection(todosFormat);
+
+export const saveTodo = async (form: TodoForm, opened: Todo | undefined) => {
+  const typedDue = atLocalTime(
+    form.date.trim(),
+    form.time.trim(),
+  ).toISOString();
+  const todo = await saveRecord(todos, opened, (target) => {
+    const { due = typedDue, status = "open" } = target.current ?? {};
+    return {
+      fields: withDerivedFields(target, {
+        title: cleanAndTrim(form.title),
+        notes: cleanAndTrim(form.notes),
+        // When clocks go back, the typed hour alone does not say which it is.
+        due:
+          localDayAndTime(due) === localDayAndTime(typedDue) ? due : typedDue,
+        reminderOffsetMin: form.reminderOffsetMin,
+        status,
+      }),
+    };
+  });
+  if (!todo) return undefined;
+  if (reminderOf(todo) && todo.notificationId === null) {
+    showToast({ message: t("reminders.passed") });
+  }
+  const event = {
+    title: todo.title,
+    notes: todo.notes,
+    when: { instant: todo.due },
+  };
+  await syncCalendarEvent(todos, todo, form.isInCalendar ? event : undefined);
+  return todo;
+};
+
+export const setStatus = (id: string, status: Todo["status"]) =>
+  reportFailure(
+    todos.change((records, stamp) => {
+      const current = findRecord(records, id);
+      if (!current) return {};
+      const fields = withDerivedFields(
+        { id, stamp, current },
+        { ...current, status },
+      );
+      return { updated: [editedRecord(current, fields, stamp)] };
+    }),
+  );
+
+/** The reminders that the to-dos call for, past ones included. */
+export const todoReminders = (records: readonly Todo[]): Reminder[] =>
+  records.flatMap((todo) => {
+    const reminder = reminderOf(todo);
+    if (!reminder) return [];
+    const body = t("reminders.dueAt", { due: localDayAndTime(todo.due) });
+    return { ...reminder, title: todo.title, body };
+  });

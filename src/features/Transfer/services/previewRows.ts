@@ -1,0 +1,39 @@
+import type { StoredRecord } from "@/utils/functions/records/types";
+import type {
+  ImportPlan,
+  Overwrite,
+  PlannedLine,
+} from "@/utils/functions/textFile/plan";
+import type { InvalidLine } from "@/utils/functions/textFile/types";
+
+export type PreviewGroup =
+  "doubtful" | "invalid" | "overwrites" | "missing" | "repeated" | "added";
+
+/** The plan's own objects serve as rows, since there may be a million. */
+export type PreviewRow<Item> =
+  | { group: PreviewGroup; count: number }
+  | Overwrite<Item>
+  | InvalidLine
+  | PlannedLine
+  | Item;
+
+/** What needs the user's eye comes first; the new records come last. */
+export const toPreviewRows = <Item extends StoredRecord>(
+  plan: ImportPlan<Item>,
+): PreviewRow<Item>[] => {
+  const groups: [PreviewGroup, PreviewRow<Item>[]][] = [
+    ["doubtful", plan.overwrites.filter(({ doubt }) => doubt)],
+    ["invalid", plan.invalid],
+    ["overwrites", plan.overwrites.filter(({ doubt }) => !doubt)],
+    ["missing", plan.missing],
+    ["repeated", plan.repeated],
+    ["added", plan.added],
+  ];
+  return groups.reduce<PreviewRow<Item>[]>(
+    (rows, [group, members]) =>
+      members.length === 0
+        ? rows
+        : rows.concat({ group, count: members.length }, members),
+    [],
+  );
+};

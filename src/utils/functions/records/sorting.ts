@@ -1,0 +1,139 @@
+import chunk from "lodash/chunk";
+import type {
+  RecordRules,
+  StoredRecord,
+} from "@/utils/functions/records/types";
+import { foldAll } from "@/utils/functions/search/fold";
+import { each, stage, type Work } from "@/utils/functions/work";
+
+type Compare<Item> = (a: Item, b: Item) => number;
+
+const RUN_SIZE = 1024;
+const MERGES_PER_STEP = 256;
+
+/** The first index from `from` on whose item sorts after `pivot`. */
+const gallop = <Item>(
+  items: readonly Item[],
+  from: number,
+  pivot: Item,
+  compare: Compare<Item>,
+): number => {
+  let low = from;
+  let high = from;
+  for (
+    let stride = 1;
+    high < items.length && compare(items[high] as Item, pivot) <= 0;
+    stride *= 2
+  ) {
+    low = high + 1;
+    high += stride;
+  }
+  if (high > items.length) high = items.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (compare(items[middle] as Item, pivot) <= 0) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+};
+
+/**
+ * Merges two sorted lists. It skips over stretches by binary search, since each
+ * comparison may be a native call: one record joins 50,000 in about 30.
+ */
+export function* mergeSorted<Item>(
+  first: readonly Item[],
+  second: readonly Item[],
+  compare: Compare<Item>,
+): Work<Item[]> {
+  const merged: Item[] = [];
+  let [source, other, from, otherFrom] = [first, second, 0, 0];
+  let knownBefore = 0;
+  const takeStretches = () => {
+    for (let n = 0; n < MERGES_PER_STEP && from < source.length; n++) {
+      const pivot = other[otherFrom] as Item;
+      const end = gallop(source, from + knownBefore, pivot, compare);
+      while (from < end) merged.push(source[from++] as Item);
+      if (from === source.length) return;
+      const drained = source;
+      source = other;
+      other = drained;
+      from = otherFrom;
+      otherFrom = end;
+      knownBefore = 1;
+    }
+  };
+  while (from < source.length && otherFrom < other.length) {
+    takeStretches();
+    yield merged.length / (first.length + second.length);
+  }
+  return merged.concat(source.slice(from), other.slice(otherFrom));
+}
+
+function* mergeRuns<Item>(
+  runs: Item[][],
+  compare: Compare<Item>,
+): Work<Item[]> {
+  const rounds = Math.ceil(Math.log2(runs.length));
+  let current = runs;
+  for (let round = 0; round < rounds; round++) {
+    const next: Item[][] = [];
+    for (const [first = [], second = []] of chunk(current, 2)) {
+      const progress = round / rounds;
+      const merge = mergeSorted(first, second, compare);
+      next.push(yield* stage(progress, progress, merge));
+    }
+    current = next;
+  }
+  return current[0] ?? [];
+}
+
+/** Sorts with about one comparison an item when the list is nearly in order. */
+function* sortNearlySorted<Item>(
+  items: readonly Item[],
+  compare: Compare<Item>,
+): Work<Item[]> {
+  const runs: Item[][] = [];
+  let run: Item[] = [];
+  const findRuns = each(items, (item, index) => {
+    if (index === 0 || compare(items[index - 1] as Item, item) > 0) {
+      run = [];
+      runs.push(run);
+    }
+    run.push(item);
+  });
+  yield* stage(0, 0.5, findRuns);
+  return yield* stage(0.5, 1, mergeRuns(runs, compare));
+}
+
+/** Brings records close to A–Z order without a single collator call. */
+function* sortRoughly<Item>(
+  items: readonly Item[],
+  keyOf: (item: Item) => string,
+): Work<Item[]> {
+  type Keyed = { key: string; item: Item };
+  const byKey: Compare<Keyed> = (a, b) =>
+    a.key < b.key ? -1 : a.key === b.key ? 0 : 1;
+  const runs: Keyed[][] = [];
+  for (const group of chunk(items, RUN_SIZE)) {
+    const keys = foldAll(group.map(keyOf));
+    runs.push(
+      group.map((item, at) => ({ key: keys[at] ?? "", item })).sort(byKey),
+    );
+    yield (runs.length * RUN_SIZE) / items.length / 2;
+  }
+  const sorted = yield* stage(0.5, 1, mergeRuns(runs, byKey));
+  return sorted.map(({ item }) => item);
+}
+
+/** Puts records into their section's list order. */
+export function* sortRecords<Item extends StoredRecord>(
+  records: readonly Item[],
+  { keyOf, compare }: RecordRules<Item>,
+): Work<Item[]> {
+  const roughly =
+    keyOf && records.length > 1
+      ? yield* stage(0, 0.5, sortRoughly(records, keyOf))
+      : records;
+  return yield* stage(0.5, 1, sortNearlySorted(roughly, compare));
+}

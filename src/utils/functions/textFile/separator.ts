@@ -1,0 +1,56 @@
+import countBy from "lodash/countBy";
+import maxBy from "lodash/maxBy";
+import { isAppHeader } from "@/utils/functions/textFile/appHeader";
+import { createRowReader } from "@/utils/functions/textFile/rows";
+import type { Line } from "@/utils/functions/textFile/types";
+
+const SAMPLE_ROWS = 200;
+const SAMPLE_CHARACTERS = 1_000_000;
+const APP_HEADER_SEPARATOR = /^"?#!pk-[a-z]+"?([;,])/m;
+const QUOTED_CELL = /(^|[;,])(?:"[^"]*")+(?=[;,]|$)/gm;
+
+/** The number that most rows give, and the share of rows that give it. */
+export const commonest = (numbers: readonly number[]) => {
+  const [value = "0", count = 0] =
+    maxBy(Object.entries(countBy(numbers)), ([, times]) => times) ?? [];
+  return { value: Number(value), share: count / (numbers.length || 1) };
+};
+
+const sampleRecords = (text: string, separator: string): Line[] => {
+  const nextRow = createRowReader(text, separator);
+  const rows: Line[] = [];
+  for (let row = nextRow(); row && rows.length < SAMPLE_ROWS; row = nextRow()) {
+    if (!isAppHeader(row.cells)) rows.push(row);
+  }
+  return rows;
+};
+
+/** How well a separator fits, or 0 if the records do not split evenly on it. */
+const fitOf = (text: string, separator: string): number => {
+  const rows = sampleRecords(text, separator);
+  const { value, share } = commonest(rows.map(({ cells }) => cells.length));
+  // A title above a table is no sign against it.
+  const isEven =
+    share > 0.5 || rows.every(({ cells }, at) => at === 0 || cells.length > 1);
+  if (!isEven || !rows.some(({ cells }) => cells.length > 1)) return 0;
+  if (value < 2 && share > 0.5) return 0;
+  // Punctuation has a space after it and leaves quotes behind; a separator not.
+  const tidy = rows.filter(
+    ({ cells }) => cells.length > 1 && !cells.some((c) => /^[ "]|"$/.test(c)),
+  );
+  return share + tidy.length / rows.length / 2;
+};
+
+/** Tab, unless the records hold none and split evenly on ";" or ",". */
+export const detectSeparator = (text: string): string => {
+  const start = text.slice(0, SAMPLE_CHARACTERS);
+  const named = APP_HEADER_SEPARATOR.exec(start)?.[1];
+  if (named) return named;
+  const hasTabs = sampleRecords(start.replace(QUOTED_CELL, "$1x"), "\t").some(
+    ({ cells }) => cells.length > 1,
+  );
+  if (hasTabs) return "\t";
+  const [semicolon, comma] = [fitOf(start, ";"), fitOf(start, ",")];
+  if (semicolon === 0 && comma === 0) return "\t";
+  return comma > semicolon ? "," : ";";
+};

@@ -1,0 +1,61 @@
+/**
+ * Long work that pauses after each small step and reports how far it is (0 to
+ * 1). The same code can then run straight through, or between frames.
+ */
+export type Work<Result> = Generator<number, Result, void>;
+
+const STEP_SIZE = 256;
+
+/** Runs work to its end without pausing. */
+export const finish = <Result>(work: Work<Result>): Result => {
+  for (;;) {
+    const step = work.next();
+    if (step.done) return step.value;
+  }
+};
+
+// Hermes runs a loop in a plain function much faster than one in a generator.
+const visitRange = <Item>(
+  items: readonly Item[],
+  from: number,
+  visit: (item: Item, index: number) => void,
+) => {
+  const to = Math.min(from + STEP_SIZE, items.length);
+  for (let index = from; index < to; index++) {
+    visit(items[index] as Item, index);
+  }
+};
+
+/** `forEach`, in steps. */
+export function* each<Item>(
+  items: readonly Item[],
+  visit: (item: Item, index: number) => void,
+): Work<void> {
+  for (let from = 0; from < items.length; from += STEP_SIZE) {
+    visitRange(items, from, visit);
+    yield from / items.length;
+  }
+}
+
+/** `map`, in steps. */
+export function* mapEach<Item, Result>(
+  items: readonly Item[],
+  convert: (item: Item, index: number) => Result,
+): Work<Result[]> {
+  const results: Result[] = [];
+  yield* each(items, (item, index) => results.push(convert(item, index)));
+  return results;
+}
+
+/** Makes `work` the stretch from `from` to `to` of a larger job's progress. */
+export function* stage<Result>(
+  from: number,
+  to: number,
+  work: Work<Result>,
+): Work<Result> {
+  for (;;) {
+    const step = work.next();
+    if (step.done) return step.value;
+    yield from + (to - from) * step.value;
+  }
+}

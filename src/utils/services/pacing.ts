@@ -1,0 +1,30 @@
+import { nextTask } from "@/utils/services/nextTask";
+import type { Work } from "@/utils/functions/work";
+
+/** How long work may hold the thread before the screen gets its turn. */
+const SLICE_MS = 16;
+
+export type Pacing = {
+  signal?: AbortSignal;
+  onProgress?: (fraction: number) => void;
+};
+
+/** Thrown when the user stops work before it is saved. */
+export class Cancelled extends Error {}
+
+/** Runs work between frames, so that the screen never freezes. */
+export const runPaced = async <Result>(
+  work: Work<Result>,
+  { signal, onProgress }: Pacing = {},
+): Promise<Result> => {
+  let sliceStart = performance.now();
+  for (;;) {
+    if (signal?.aborted) throw new Cancelled();
+    const step = work.next();
+    if (step.done) return step.value;
+    if (performance.now() - sliceStart < SLICE_MS) continue;
+    onProgress?.(step.value);
+    await nextTask();
+    sliceStart = performance.now();
+  }
+};

@@ -1,0 +1,45 @@
+import { createInstance } from "i18next";
+import type { Problem } from "@/utils/functions/problem";
+import { english } from "@/utils/translates/english";
+import { spanish } from "@/utils/translates/spanish";
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: typeof english };
+  }
+}
+
+export const i18n = createInstance();
+void i18n.init({
+  lng: "en",
+  fallbackLng: "en",
+  initAsync: false,
+  resources: { en: { translation: english }, es: { translation: spanish } },
+  // Nothing here becomes HTML, and escaping would garble "l'eau".
+  interpolation: { escapeValue: false },
+});
+
+/** For code outside components, which use `useTranslation`. */
+export const { t } = i18n;
+
+/** The first of the device's languages that the app speaks. */
+export const chooseLanguage = (
+  deviceLanguages: readonly (string | null)[],
+): "en" | "es" =>
+  deviceLanguages.find((code) => code === "en" || code === "es") ?? "en";
+
+export const describeProblem = ({
+  code,
+  field,
+  section,
+  limit,
+  length,
+  text,
+}: Problem): string =>
+  t(`problem.${code}`, {
+    field: field ? t(`field.${field}`) : "",
+    section: section ? t(`${section}.title`) : "",
+    limit: limit?.toLocaleString(i18n.language) ?? "",
+    length: length?.toLocaleString(i18n.language) ?? "",
+    text: text ?? "",
+  });
