@@ -1,0 +1,75 @@
+const { readdirSync } = require("node:fs");
+const { join } = require("node:path");
+const expo = require("eslint-config-expo/flat");
+const prettier = require("eslint-config-prettier/flat");
+const reactNative = require("eslint-plugin-react-native");
+const { defineConfig, globalIgnores } = require("eslint/config");
+
+const globalsNamed = (names) =>
+  Object.fromEntries(names.split(" ").map((name) => [name, "readonly"]));
+const NODE_GLOBALS = globalsNamed("__dirname __filename Buffer process");
+const JEST_GLOBALS = globalsNamed(
+  "afterAll afterEach beforeAll beforeEach describe expect it jest test",
+);
+
+// The app does not use the React Compiler, which the other hook rules serve.
+const HOOK_RULES = [
+  "react-hooks/rules-of-hooks",
+  "react-hooks/exhaustive-deps",
+];
+const hookRules = Object.fromEntries(
+  expo
+    .flatMap(({ rules = {} }) => Object.keys(rules))
+    .filter((rule) => rule.startsWith("react-hooks/"))
+    .map((rule) => [rule, HOOK_RULES.includes(rule) ? "error" : "off"]),
+);
+
+const mayImportOnly = (folder, allowed) => ({
+  target: `./src/${folder}`,
+  from: "./src",
+  except: [...new Set([folder, "assets", ...allowed])].map(
+    (name) => `./${name}`,
+  ),
+  message:
+    "Imports run app → features → common and context → utils. Features may use Transfer; only Settings may use the others.",
+});
+
+const SHARED = ["common", "context", "utils"];
+const features = readdirSync(join(__dirname, "src/features"));
+const zones = [
+  mayImportOnly("utils", []),
+  mayImportOnly("common", SHARED),
+  mayImportOnly("context", SHARED),
+  ...features.map((name) =>
+    mayImportOnly(`features/${name}`, [
+      ...SHARED,
+      name === "Settings" ? "features" : "features/Transfer",
+    ]),
+  ),
+  mayImportOnly("app", [...SHARED, "features"]),
+];
+
+module.exports = defineConfig([
+  globalIgnores(["dist", "build", ".expo", "android", "ios", "test-results"]),
+  expo,
+  prettier,
+  {
+    plugins: { "react-native": reactNative },
+    rules: {
+      ...hookRules,
+      "import/no-restricted-paths": ["error", { basePath: __dirname, zones }],
+      "react-native/no-inline-styles": "error",
+      "react-native/no-unused-styles": "error",
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    rules: { "@typescript-eslint/no-explicit-any": "error" },
+  },
+  { files: ["src/**/*.tsx"], rules: { "react/jsx-no-literals": "error" } },
+  {
+    files: ["*.{js,cjs,mjs}", "{bench,plugins,scripts,tests}/**"],
+    languageOptions: { globals: NODE_GLOBALS },
+  },
+  { files: ["tests/**"], languageOptions: { globals: JEST_GLOBALS } },
+]);
