@@ -1,30 +1,46 @@
-/* global jest */
+/* global jest, beforeEach */
 require("react-native-gesture-handler/jestSetup");
 require("@shopify/flash-list/jestSetup");
+
 jest.mock("@react-native-async-storage/async-storage", () =>
-  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+  require("./standIns/asyncStorage"),
 );
+jest.mock("expo-notifications", () => require("./standIns/notifications"));
+jest.mock("expo-calendar/legacy", () => require("./standIns/calendar"));
+jest.mock("expo-file-system", () => require("./standIns/fileSystem"));
+jest.mock("expo-sharing", () => require("./standIns/sharing"));
+jest.mock("expo-document-picker", () => require("./standIns/documentPicker"));
+
 jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
-// gesture-handler 3 asks worklets for the UI runtime, which the jest (web) build of worklets lacks.
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+// Gesture Handler asks for the UI runtime, which the Jest build of worklets lacks.
 jest.mock("react-native-worklets", () => ({
   ...jest.requireActual("react-native-worklets"),
   getUIRuntimeHolder: () => ({}),
 }));
-// Its Android entry calls TurboModuleRegistry.getEnforcing at import.
+// Its Android entry demands the native module at import.
 jest.mock("@react-native-community/datetimepicker", () => ({
   __esModule: true,
   default: "DateTimePicker",
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
-// The real sheet renders in jest too, but prints some 25 warnings per open.
+// The real sheet prints some 25 warnings each time it opens under Jest.
 jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...require("@gorhom/bottom-sheet/mock"),
 }));
-// jest-expo 58.0.16 has no ExpoNotificationChannelManager, so the import throws under the Android preset.
-jest.mock("expo-notifications", () => ({
-  SchedulableTriggerInputTypes: { DATE: "date", MONTHLY: "monthly" },
-}));
+
+// Every test starts on a fresh phone.
+beforeEach(() => {
+  require("./standIns/asyncStorage").disk.reset();
+  require("./standIns/notifications").system.reset();
+  require("./standIns/calendar").agenda.reset();
+  require("./standIns/fileSystem").drive.reset();
+  require("./standIns/sharing").shareDialog.reset();
+  require("./standIns/documentPicker").picker.reset();
+});

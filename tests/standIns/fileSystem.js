@@ -1,0 +1,103 @@
+import { Buffer } from "node:buffer";
+import { Platform } from "react-native";
+
+const CACHE = "file:///cache";
+export const DOCUMENTS = "content://documents";
+
+/** The files behind expo-file-system. */
+export const drive = {
+  reset() {
+    this.files = new Map();
+    this.folders = new Set([CACHE, DOCUMENTS]);
+    /** What the user picks as a folder. Without one they cancel. */
+    this.chosenFolder = DOCUMENTS;
+    /** A write is cut off here without an error, as some providers do. */
+    this.longestWrite = Infinity;
+    this.isFull = false;
+  },
+  textOf(uri) {
+    return this.files.get(uri).toString("utf8");
+  },
+};
+drive.reset();
+
+const parentOf = (uri) => uri.slice(0, uri.lastIndexOf("/"));
+
+class Entry {
+  constructor(...parts) {
+    this.uri = parts.map((part) => part.uri ?? part).join("/");
+    this.name = this.uri.slice(this.uri.lastIndexOf("/") + 1);
+  }
+}
+
+export class File extends Entry {
+  get exists() {
+    return drive.files.has(this.uri);
+  }
+
+  get size() {
+    return drive.files.get(this.uri)?.length ?? 0;
+  }
+
+  create() {
+    if (this.exists) throw new Error("The file already exists");
+    if (!drive.folders.has(parentOf(this.uri))) throw new Error("No folder");
+    drive.files.set(this.uri, Buffer.alloc(0));
+  }
+
+  async write(content) {
+    // Nothing is there yet for a caller that does not wait.
+    await Promise.resolve();
+    if (drive.isFull) throw new Error("ENOSPC: no space left on device");
+    const bytes = Buffer.from(content).subarray(0, drive.longestWrite);
+    const keepsTail =
+      Platform.OS === "android" && this.uri.startsWith("content:");
+    const tail = keepsTail && drive.files.get(this.uri)?.subarray(bytes.length);
+    drive.files.set(this.uri, tail ? Buffer.concat([bytes, tail]) : bytes);
+  }
+
+  async bytes() {
+    if (!this.exists) throw new Error("The file does not exist");
+    return new Uint8Array(drive.files.get(this.uri));
+  }
+
+  delete() {
+    if (!drive.files.delete(this.uri)) throw new Error("No such file");
+  }
+}
+
+export class Directory extends Entry {
+  static async pickDirectoryAsync() {
+    if (drive.chosenFolder) return new Directory(drive.chosenFolder);
+    throw new Error("The file picker was cancelled by the user");
+  }
+
+  get exists() {
+    return drive.folders.has(this.uri);
+  }
+
+  create({ idempotent = false } = {}) {
+    if (this.exists && !idempotent) throw new Error("The folder exists");
+    drive.folders.add(this.uri);
+  }
+
+  createFile(name) {
+    const file = new File(this, name);
+    file.create();
+    return file;
+  }
+
+  list() {
+    if (!this.exists) throw new Error("No such folder");
+    return [...drive.files.keys()]
+      .filter((uri) => parentOf(uri) === this.uri)
+      .map((uri) => new File(uri));
+  }
+
+  delete() {
+    this.list().forEach((file) => file.delete());
+    drive.folders.delete(this.uri);
+  }
+}
+
+export const Paths = { cache: new Directory(CACHE) };

@@ -1,0 +1,14 @@
+import { drive } from "./fileSystem";
+
+/** What was offered in the share dialog, as it was at that moment. */
+export const shareDialog = {
+  reset() {
+    this.offered = [];
+  },
+};
+shareDialog.reset();
+
+/** Resolves alike whether the user saves or cancels. */
+export const shareAsync = async (uri, { mimeType }) => {
+  shareDialog.offered.push({ uri, mimeType, text: drive.textOf(uri) });
+};
