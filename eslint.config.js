@@ -57,6 +57,8 @@ module.exports = defineConfig([
     plugins: { "react-native": reactNative },
     rules: {
       ...hookRules,
+      // TypeScript checks this, and follows re-exports that the rule misses.
+      "import/namespace": "off",
       "import/no-restricted-paths": ["error", { basePath: __dirname, zones }],
       "react-native/no-inline-styles": "error",
       "react-native/no-unused-styles": "error",
@@ -72,4 +74,13 @@ module.exports = defineConfig([
     languageOptions: { globals: NODE_GLOBALS },
   },
   { files: ["tests/**"], languageOptions: { globals: JEST_GLOBALS } },
+  {
+    files: ["tests/**", "bench/**"],
+    rules: {
+      "import/no-named-as-default-member": "off",
+      "no-redeclare": ["error", { builtinGlobals: false }],
+    },
+  },
+  // A Playwright fixture's `use` is not React's.
+  { files: ["tests/e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
 ]);

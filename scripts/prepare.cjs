@@ -4,7 +4,8 @@ const { execFileSync } = require("node:child_process");
 const { realpathSync } = require("node:fs");
 const { join } = require("node:path");
 
-const { npm_command: command, npm_config_local_prefix: project } = process.env;
+const command = process.env.npm_command;
+const project = process.env.npm_config_local_prefix;
 const isPacking = command === "pack" || command === "publish";
 const isOwnProject =
   realpathSync(project ?? ".") === realpathSync(join(__dirname, ".."));
