@@ -7,8 +7,6 @@ export type Toast = {
   message: string;
   detail?: string;
   action?: { label: string; onPress: () => void };
-  /** Stays until the user acts on it or closes it. */
-  isLasting?: boolean;
 };
 
 export type Question = {

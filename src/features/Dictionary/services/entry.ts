@@ -71,6 +71,7 @@ export const dictionaryFormat: FileFormat<DictEntry> = {
     },
   ],
   categoryColumn: 2,
+  checkCategory: entryChecks.category,
   sameRecord: { exact: [keyCell], repeated: keyCell },
   toCells: (entry) => [entry.key, entry.value, entry.category],
   createCheck: () => (cells) =>

@@ -67,6 +67,7 @@ export const notesFormat: FileFormat<Note> = {
     },
   ],
   categoryColumn: 0,
+  checkCategory: noteChecks.category,
   sameRecord: {
     exact: [
       ([category = "", title = "", body = ""]) => join(category, title, body),

@@ -1,4 +1,5 @@
 import type { StoredRecord } from "@/utils/functions/records/types";
+import type { Verdict } from "@/utils/functions/textFile/decide";
 import type {
   ImportPlan,
   Overwrite,
@@ -37,3 +38,7 @@ export const toPreviewRows = <Item extends StoredRecord>(
     [],
   );
 };
+
+/** The answers that the preview offers for an overwrite. */
+export const verdictsFor = (format: { canKeepBoth?: boolean }): Verdict[] =>
+  format.canKeepBoth ? ["file", "mine", "both"] : ["file", "mine"];

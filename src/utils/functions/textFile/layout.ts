@@ -32,10 +32,7 @@ export type Layout = {
 const MAX_TITLE_ROWS = 10;
 const SAMPLE_ROWS = 2000;
 
-const columnsNamedBy = (
-  cells: Cells,
-  columns: readonly Column[],
-): ColumnChoice | undefined => {
+const matchNames = (cells: Cells, columns: readonly Column[]) => {
   const names = cells.map((cell) => fold(cell.slice(0, 40)).trim());
   const choice = columns.map(({ name, aliases }) =>
     [name, ...aliases]
@@ -43,7 +40,25 @@ const columnsNamedBy = (
       .find((index) => index >= 0),
   );
   const namedCount = choice.filter((index) => index !== undefined).length;
+  return { choice, namedCount };
+};
+
+const columnsNamedBy = (
+  cells: Cells,
+  columns: readonly Column[],
+): ColumnChoice | undefined => {
+  const { choice, namedCount } = matchNames(cells, columns);
   return namedCount > 1 && isComplete(choice, columns) ? choice : undefined;
+};
+
+/** Whether a row holds only column names, and a required one is not there. */
+const lacksColumn = (cells: Cells, columns: readonly Column[]): boolean => {
+  const { choice, namedCount } = matchNames(cells, columns);
+  return (
+    namedCount > 1 &&
+    namedCount === filledWidth(cells) &&
+    !isComplete(choice, columns)
+  );
 };
 
 /** Whether a choice gives every required column, and none twice. */
@@ -112,7 +127,9 @@ export const findLayout = <Item extends StoredRecord>(
   const { columnNames = [] } = table;
   const width = Math.max(columns.length, filledWidth(columnNames));
   const wider = sample.filter(({ cells }) => filledWidth(cells) > width);
-  if (wider.length * 2 > sample.length) {
+  // With a column deleted, its neighbour would slide into its place.
+  const names = isAppFile ? columnNames : (sample[0]?.cells ?? []);
+  if (wider.length * 2 > sample.length || lacksColumn(names, columns)) {
     return layout(undefined, Infinity);
   }
   return layout(

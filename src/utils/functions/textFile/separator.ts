@@ -6,7 +6,8 @@ import type { Line } from "@/utils/functions/textFile/types";
 
 const SAMPLE_ROWS = 200;
 const SAMPLE_CHARACTERS = 1_000_000;
-const APP_HEADER_SEPARATOR = /^"?#!pk-[a-z]+"?([;,])/m;
+// Not the `m` flag, which also takes U+2028 inside a cell for a line end.
+const APP_HEADER_SEPARATOR = /(?:^|\n)"?#!pk-[a-z]+"?([;,])/;
 const QUOTED_CELL = /(^|[;,])(?:"[^"]*")+(?=[;,]|$)/gm;
 
 /** The number that most rows give, and the share of rows that give it. */

@@ -61,7 +61,7 @@ export function* readTable<Item extends StoredRecord>(
     throw new Refusal({ code: "isBackup" });
   }
   // Files that were joined end to end hold a byte-order mark at each joint.
-  const text = withLineFeeds(fileText).replace(/\ufeff(?="?#!)/g, "");
+  const text = withLineFeeds(fileText).replace(/(^|\n)\ufeff(?="?#!)/g, "$1");
   const { body, anki, ...preamble } = readPreamble(text);
   const separator = preamble.separator ?? detectSeparator(body);
   const lineCount = countLines(body);

@@ -41,6 +41,7 @@ export type FileFormat<Item extends StoredRecord> = {
   rules: RecordRules<Item>;
   columns: readonly Column[];
   categoryColumn?: number;
+  checkCategory?: (name: string) => Problem | undefined;
   sameRecord: SameRecordRule;
   /** Whether a whole text file can come in as one record. */
   fromDocument?: (name: string, text: string) => string[];

@@ -1,0 +1,82 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import {
+  createNavigationContainerRef,
+  DefaultTheme,
+  NavigationContainer,
+} from "@react-navigation/native";
+import { useEffect, useMemo, useState } from "react";
+import { View } from "react-native";
+import { Tabs } from "@/app/Tabs";
+import { useOverlays } from "@/common/components/Overlay";
+import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import { useLook } from "@/context/LookProvider";
+import { EntryEditor } from "@/features/Dictionary/screens/EntryEditor";
+import { MemoryEditor } from "@/features/Memories/screens/MemoryEditor";
+import { NoteEditor } from "@/features/Notes/screens/NoteEditor";
+import { CategoryEditor } from "@/features/Settings/screens/CategoryEditor";
+import { BACKUP_REMINDER_ID } from "@/features/Settings/services/backup";
+import { TodoEditor } from "@/features/Todos/screens/TodoEditor";
+import { todos } from "@/features/Todos/services/store";
+import { todoIdOf } from "@/features/Todos/services/todo";
+import type { Routes } from "@/utils/constants/routes";
+import { notifier } from "@/utils/services/notifier";
+import { coveredProps } from "@/utils/services/page";
+import { findRecord } from "@/utils/services/section/actions";
+
+const Stack = createNativeStackNavigator<Routes>();
+const navigation = createNavigationContainerRef<Routes>();
+const PAGE_TITLE = { formatter: () => "Personal Diary Todo" };
+
+const openReminder = (notificationId: string) => {
+  const todo = findRecord(
+    todos.useStore.getState().records,
+    todoIdOf(notificationId),
+  );
+  if (todo) navigation.navigate("TodoEditor", { id: todo.id });
+  else if (notificationId === BACKUP_REMINDER_ID)
+    navigation.navigate("Tabs", { screen: "Settings" });
+};
+
+export const RootStack = () => {
+  const base = useBaseStyles();
+  const { colors, isDark } = useLook();
+  const isCovered = useOverlays(({ ids }) => ids.length > 0);
+  const [isReady, setIsReady] = useState(false);
+  const areTodosLoaded = todos.useStore(({ status }) => status !== "loading");
+  useEffect(
+    () =>
+      isReady && areTodosLoaded ? notifier.onOpen(openReminder) : undefined,
+    [isReady, areTodosLoaded],
+  );
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, ...colors, card: colors.surface },
+    }),
+    [colors, isDark],
+  );
+  return (
+    <View style={base.screen} {...coveredProps(isCovered)}>
+      <NavigationContainer
+        ref={navigation}
+        theme={theme}
+        documentTitle={PAGE_TITLE}
+        onReady={() => setIsReady(true)}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="EntryEditor" component={EntryEditor} />
+          <Stack.Screen name="NoteEditor" component={NoteEditor} />
+          <Stack.Screen name="MemoryEditor" component={MemoryEditor} />
+          <Stack.Screen
+            name="TodoEditor"
+            component={TodoEditor}
+            getId={({ params }) => params.id}
+          />
+          <Stack.Screen name="CategoryEditor" component={CategoryEditor} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </View>
+  );
+};

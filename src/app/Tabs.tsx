@@ -1,0 +1,88 @@
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from "@react-navigation/bottom-tabs";
+import { useTranslation } from "react-i18next";
+import { Pressable } from "react-native";
+import { BottomNavigation, Icon, Text } from "react-native-paper";
+import { useTabStyles } from "@/app/useTabStyles";
+import { useLook } from "@/context/LookProvider";
+import { DictionaryScreen } from "@/features/Dictionary/screens/DictionaryScreen";
+import { MemoriesScreen } from "@/features/Memories/screens/MemoriesScreen";
+import { NotesScreen } from "@/features/Notes/screens/NotesScreen";
+import { SettingsScreen } from "@/features/Settings/screens/SettingsScreen";
+import { TodosScreen } from "@/features/Todos/screens/TodosScreen";
+
+const TABS = {
+  Dictionary: {
+    component: DictionaryScreen,
+    title: "dictionary.title",
+    icon: "book-open-page-variant",
+  },
+  Memories: {
+    component: MemoriesScreen,
+    title: "memories.title",
+    icon: "calendar-heart",
+  },
+  Todos: { component: TodosScreen, title: "todos.title", icon: "check-circle" },
+  Notes: { component: NotesScreen, title: "notes.title", icon: "note-text" },
+  Settings: { component: SettingsScreen, title: "settings.title", icon: "cog" },
+} as const;
+
+const Tab = createBottomTabNavigator();
+const tabOf = (route: { name: string }) =>
+  TABS[route.name as keyof typeof TABS];
+
+const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
+  const { t } = useTranslation();
+  const styles = useTabStyles();
+  const { colors } = useLook();
+  return (
+    <BottomNavigation.Bar
+      navigationState={state}
+      safeAreaInsets={insets}
+      style={styles.bar}
+      activeIndicatorStyle={styles.indicator}
+      onTabPress={({ route }) => navigation.navigate(route.name)}
+      renderIcon={({ route, focused }) => (
+        <Icon
+          source={tabOf(route).icon + (focused ? "" : "-outline")}
+          size={24}
+          color={colors.onTabBar}
+        />
+      )}
+      renderLabel={({ route }) => (
+        <Text
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={styles.label}
+        >
+          {t(tabOf(route).title)}
+        </Text>
+      )}
+      renderTouchable={({ key, route, style, children, onPress }) => (
+        <Pressable
+          key={key}
+          role="tab"
+          aria-label={t(tabOf(route).title)}
+          aria-selected={state.routes[state.index] === route}
+          style={style}
+          onPress={onPress}
+        >
+          {children}
+        </Pressable>
+      )}
+    />
+  );
+};
+
+export const Tabs = () => (
+  <Tab.Navigator
+    screenOptions={{ headerShown: false }}
+    tabBar={(props) => <TabBar {...props} />}
+  >
+    {Object.entries(TABS).map(([name, { component }]) => (
+      <Tab.Screen key={name} name={name} component={component} />
+    ))}
+  </Tab.Navigator>
+);

@@ -1,0 +1,55 @@
+import {
+  type Control,
+  type FieldValues,
+  type Path,
+  useController,
+} from "react-hook-form";
+import { CategoryField } from "@/common/components/CategoryField";
+import { Field, type FieldProps } from "@/common/components/Field";
+import type { CategoryCount } from "@/utils/functions/categories";
+import type { Problem } from "@/utils/functions/problem";
+import { cleanAndTrim } from "@/utils/functions/text";
+import { describeProblem } from "@/utils/translates/i18n";
+
+type FormFieldProps<Form extends FieldValues> = Omit<FieldProps, "value"> & {
+  control: Control<Form>;
+  name: Path<Form>;
+  /** Gets the text as it would be stored; may give a message of its own. */
+  check: (text: string) => Problem | string | undefined;
+  clean?: (text: string) => string;
+  /** Makes it a category field, with these to pick from. */
+  categories?: readonly CategoryCount[];
+};
+
+export const FormField = <Form extends FieldValues>({
+  control,
+  name,
+  check,
+  clean = cleanAndTrim,
+  categories,
+  ...props
+}: FormFieldProps<Form>) => {
+  const validate = (typed: string) => {
+    const problem = check(clean(typed));
+    return typeof problem === "object"
+      ? describeProblem(problem)
+      : (problem ?? true);
+  };
+  const { field, fieldState } = useController({
+    control,
+    name,
+    rules: { validate },
+  });
+  const bound = {
+    ...props,
+    value: field.value as string,
+    onChangeText: field.onChange,
+    inputRef: field.ref,
+    error: fieldState.error?.message,
+  };
+  return categories ? (
+    <CategoryField categories={categories} {...bound} />
+  ) : (
+    <Field {...bound} />
+  );
+};

@@ -1,0 +1,125 @@
+import type { RefObject } from "react";
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from "@shopify/flash-list";
+import { type ReactNode, useEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform, View } from "react-native";
+import { ActivityIndicator, Text } from "react-native-paper";
+import { CategoryChips } from "@/common/components/CategoryChips";
+import { ScreenFrame } from "@/common/components/ScreenFrame";
+import { Toolbar, type ToolbarProps } from "@/common/components/Toolbar";
+import type { RecordList } from "@/common/hooks/useRecordList";
+import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import type { StoredRecord } from "@/utils/functions/records/types";
+
+type ListScreenProps<Item extends StoredRecord, Row> = Pick<
+  ToolbarProps,
+  "onAdd" | "tagged"
+> & {
+  list: RecordList<Item>;
+  count: string;
+  transfer: { onImport: () => void; onExport: () => void; sheet: ReactNode };
+  rows: readonly Row[];
+  renderRow: ListRenderItem<Row>;
+  listRef?: RefObject<FlashListRef<Row> | null>;
+  columns?: number;
+  /** Stands beside the category chips. */
+  tool?: ReactNode;
+  noMatchAction?: ReactNode;
+};
+
+const KEEP_NO_POSITION = { disabled: true };
+const keyOfRow = (row: StoredRecord | string) =>
+  typeof row === "string" ? row : row.id;
+const typeOfRow = (row: unknown) => typeof row;
+
+/** A list tab: toolbar, category chips and a virtualised list. */
+export const ListScreen = <
+  Item extends StoredRecord,
+  Row extends StoredRecord | string,
+>({
+  list,
+  transfer,
+  rows,
+  renderRow,
+  listRef,
+  columns,
+  tool,
+  noMatchAction,
+  ...toolbar
+}: ListScreenProps<Item, Row>) => {
+  const { t } = useTranslation();
+  const base = useBaseStyles();
+  const ownRef = useRef<FlashListRef<Row>>(null);
+  const ref = listRef ?? ownRef;
+  const { name } = list.section.format.rules;
+  useEffect(
+    () => ref.current?.scrollToOffset({ offset: 0, animated: false }),
+    [ref, list.needle, list.category],
+  );
+  const isUnreadable = list.status === "unreadable";
+  return (
+    <ScreenFrame>
+      <Toolbar
+        title={t(`${name}.title`)}
+        onSearch={list.searchSoon}
+        onImport={transfer.onImport}
+        onExport={transfer.onExport}
+        {...toolbar}
+      />
+      <View style={[base.listRow, base.row]}>
+        {list.categories.length > 0 && (
+          <View style={base.fill}>
+            <CategoryChips
+              hasAll
+              categories={list.categories}
+              chosen={list.category}
+              onChoose={list.setCategory}
+            />
+          </View>
+        )}
+        {rows.length > 0 && tool}
+      </View>
+      {isUnreadable && (
+        <Text role="alert" style={[base.error, base.listRow]}>
+          {t("storage.unreadable")}
+        </Text>
+      )}
+      {rows.length > 0 ? (
+        <View role="list" style={base.fill}>
+          <FlashList
+            key={columns}
+            ref={ref}
+            data={rows}
+            renderItem={renderRow}
+            keyExtractor={keyOfRow}
+            getItemType={typeOfRow}
+            numColumns={columns}
+            maintainVisibleContentPosition={KEEP_NO_POSITION}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
+          />
+        </View>
+      ) : (
+        <View style={base.empty}>
+          {list.isLoading ? (
+            <ActivityIndicator aria-label={t("list.loading")} />
+          ) : (
+            !isUnreadable && (
+              <Text style={base.muted}>
+                {t(
+                  list.records.length === 0 ? `${name}.empty` : "list.noMatch",
+                )}
+              </Text>
+            )
+          )}
+          {!list.isLoading && noMatchAction}
+        </View>
+      )}
+      {transfer.sheet}
+    </ScreenFrame>
+  );
+};

@@ -1,0 +1,53 @@
+import { useId } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
+import { Pressable, View } from "react-native";
+import { Portal } from "react-native-paper";
+import { create } from "zustand";
+import { useOverlayStyles } from "@/common/styles/useOverlayStyles";
+import { captureBack, coveredProps } from "@/utils/services/page";
+
+/** The open sheets and dialogs; only the last can be reached. */
+export const useOverlays = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+type OverlayProps = { title: string; onClose: () => void; children: ReactNode };
+
+/** A layer over the whole app that Back, Escape or its backdrop closes. */
+export const Overlay = ({ title, onClose, children }: OverlayProps) => {
+  const styles = useOverlayStyles();
+  const id = useId();
+  const isTop = useOverlays(({ ids }) => ids[ids.length - 1] === id);
+  const close = useRef(onClose);
+  useEffect(() => {
+    close.current = onClose;
+  });
+  useEffect(() => {
+    useOverlays.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () =>
+      useOverlays.setState(({ ids }) => ({
+        ids: ids.filter((other) => other !== id),
+      }));
+  }, [id]);
+  useEffect(
+    () => (isTop ? captureBack(() => close.current()) : undefined),
+    [isTop],
+  );
+  return (
+    <Portal>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={styles.layer}
+        {...coveredProps(!isTop)}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.scrim}
+        />
+        {children}
+      </View>
+    </Portal>
+  );
+};

@@ -1,0 +1,40 @@
+import { openSettings } from "expo-linking";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Text } from "react-native-paper";
+import { ActionButton } from "@/common/components/ActionButton";
+import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import { notifier } from "@/utils/services/notifier";
+import {
+  refreshReminderPermission,
+  requestReminderPermission,
+  useReminderPermission,
+} from "@/utils/services/reminders";
+
+/** Asks for permission once a reminder is chosen, and says what would stop it. */
+export const ReminderWarning = () => {
+  const { t } = useTranslation();
+  const base = useBaseStyles();
+  const { isGranted, isExact } = useReminderPermission();
+  useEffect(() => void requestReminderPermission(), []);
+  if (notifier.needsOpenPage)
+    return <Text style={base.muted}>{t("reminders.pageOnly")}</Text>;
+  if (isGranted && isExact) return null;
+  const handleFix = () =>
+    (isGranted
+      ? notifier.requestExactTiming().then(refreshReminderPermission)
+      : openSettings()
+    ).catch(() => undefined);
+  return (
+    <View style={base.card}>
+      <Text role="alert" style={base.error}>
+        {t(isGranted ? "reminders.inexact" : "reminders.denied")}
+      </Text>
+      <ActionButton
+        label={t(isGranted ? "reminders.allowExact" : "reminders.openSettings")}
+        onPress={handleFix}
+      />
+    </View>
+  );
+};

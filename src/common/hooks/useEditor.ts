@@ -1,0 +1,61 @@
+import type { DefaultValues } from "react-hook-form";
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useEffect, useRef, useState } from "react";
+import { type FieldValues, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import type { StoredRecord } from "@/utils/functions/records/types";
+import { ask } from "@/utils/services/feedback";
+import { warnBeforeClosing } from "@/utils/services/page";
+import { findRecord } from "@/utils/services/section/actions";
+import type { Section } from "@/utils/services/section/createSection";
+
+/** A form that saves once at a time and asks before unsaved text is left. */
+export const useEditor = <Form extends FieldValues>(
+  initial: DefaultValues<Form>,
+  save: (values: Form) => Promise<unknown>,
+) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useForm<Form>({ defaultValues: initial, mode: "onChange" });
+  const { isDirty } = form.formState;
+  const isSettled = useRef(false);
+  const isSaving = useRef(false);
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    const question = {
+      title: t("editor.discardQuestion"),
+      confirmLabel: t("editor.discard"),
+      isDestructive: true,
+    };
+    if (isSettled.current || (await ask(question)))
+      navigation.dispatch(data.action);
+  });
+  useEffect(() => (isDirty ? warnBeforeClosing() : undefined), [isDirty]);
+
+  const leave = () => {
+    isSettled.current = true;
+    navigation.goBack();
+  };
+  const saveThen = (next: (values: Form) => void) =>
+    form.handleSubmit(async (values) => {
+      if (isSaving.current || isSettled.current) return;
+      isSaving.current = true;
+      const saved = await save(values).finally(
+        () => (isSaving.current = false),
+      );
+      if (saved) next(values);
+    })();
+  return {
+    form,
+    control: form.control,
+    leave,
+    saveThen,
+    handleSave: () => saveThen(leave),
+  };
+};
+
+/** The record as it was when its editor opened. */
+export const useOpened = <Item extends StoredRecord>(
+  section: Section<Item>,
+  id: string | undefined,
+) => useState(() => findRecord(section.useStore.getState().records, id))[0];

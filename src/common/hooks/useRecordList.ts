@@ -1,0 +1,87 @@
+import debounce from "lodash/debounce";
+import { useEffect, useMemo, useRef, useState } from "react";
+import {
+  type Categorised,
+  countCategories,
+} from "@/utils/functions/categories";
+import type { StoredRecord } from "@/utils/functions/records/types";
+import { search, toNeedle } from "@/utils/functions/search/search";
+import {
+  buildIndex,
+  type SearchIndex,
+} from "@/utils/functions/search/searchIndex";
+import { Cancelled, runPaced } from "@/utils/services/pacing";
+import type { Section } from "@/utils/services/section/createSection";
+
+const SEARCH_DELAY_MS = 150;
+
+export const categoriesOf = (records: readonly StoredRecord[]) =>
+  countCategories(
+    records[0] && "category" in records[0]
+      ? (records as readonly (StoredRecord & Categorised)[])
+      : [],
+  );
+
+export type RecordList<Item extends StoredRecord> = ReturnType<
+  typeof useRecordList<Item>
+>;
+
+/** A section's records, narrowed by the search field and the category chips. */
+export const useRecordList = <Item extends StoredRecord>(
+  section: Section<Item>,
+) => {
+  const { rules } = section.format;
+  const { records, status } = section.useStore();
+  const [query, setQuery] = useState("");
+  const [chosenCategory, setCategory] = useState<string>();
+  const [index, setIndex] = useState<SearchIndex<Item>>([]);
+  const lastIndex = useRef(index);
+  const searchSoon = useMemo(() => debounce(setQuery, SEARCH_DELAY_MS), []);
+  useEffect(() => () => searchSoon.cancel(), [searchSoon]);
+
+  // Folded after the rows are drawn, and then only where they changed.
+  useEffect(() => {
+    const stop = new AbortController();
+    runPaced(buildIndex(records, rules, lastIndex.current), {
+      signal: stop.signal,
+    }).then(
+      (built) => setIndex((lastIndex.current = built)),
+      (error: unknown) => {
+        if (!(error instanceof Cancelled)) throw error;
+      },
+    );
+    return () => stop.abort();
+  }, [records, rules]);
+
+  const categories = useMemo(() => categoriesOf(records), [records]);
+  const category = categories.find(({ name }) => name === chosenCategory)?.name;
+  const needle = useMemo(() => toNeedle(query), [query]);
+  const found = useMemo(
+    () => (needle ? search(index, needle, rules) : undefined),
+    [index, needle, rules],
+  );
+  const results = useMemo(() => {
+    const all = found ?? records;
+    return category === undefined
+      ? all
+      : all.filter(
+          (record) => "category" in record && record.category === category,
+        );
+  }, [found, records, category]);
+  const isLoading =
+    status === "loading" ||
+    (!!needle && index.length === 0 && records.length > 0);
+  return {
+    section,
+    records,
+    status,
+    isLoading,
+    results,
+    query,
+    needle,
+    searchSoon,
+    categories,
+    category,
+    setCategory,
+  };
+};

@@ -1,0 +1,75 @@
+import { StyleSheet } from "react-native";
+import { defineSheet } from "@/common/styles/defineSheet";
+import { FONT } from "@/utils/constants/fonts";
+
+export const useBaseStyles = defineSheet(({ colors, isNarrow }) =>
+  StyleSheet.create({
+    fill: { flex: 1 },
+    screen: { flex: 1, backgroundColor: colors.background },
+    centred: { flex: 1, width: "100%", maxWidth: 1200, alignSelf: "center" },
+    gutter: { paddingHorizontal: 16, gap: 8 },
+    stack: { gap: 8 },
+    form: {
+      padding: 16,
+      gap: 12,
+      width: "100%",
+      maxWidth: 768,
+      alignSelf: "center",
+    },
+    row: { flexDirection: "row", alignItems: "center", gap: 8 },
+    wrap: {
+      flexDirection: "row",
+      flexWrap: "wrap",
+      alignItems: "center",
+      columnGap: 8,
+    },
+    actions: {
+      flexDirection: "row",
+      flexWrap: "wrap",
+      justifyContent: "flex-end",
+      gap: 8,
+    },
+    titleRow: {
+      flexDirection: "row",
+      flexWrap: "wrap",
+      alignItems: "center",
+      justifyContent: "space-between",
+      paddingTop: 8,
+    },
+    title: {
+      fontFamily: FONT.light,
+      fontSize: isNarrow ? 30 : 40,
+      lineHeight: isNarrow ? 40 : 52,
+    },
+    heading: { fontFamily: FONT.bold, fontSize: 17, lineHeight: 24 },
+    text: { fontSize: 15, lineHeight: 22 },
+    muted: { fontSize: 14, lineHeight: 20, color: colors.muted },
+    error: { fontSize: 14, lineHeight: 20, color: colors.error },
+    match: {
+      backgroundColor: colors.highlight,
+      color: colors.text,
+      fontFamily: FONT.bold,
+    },
+    badge: {
+      fontFamily: FONT.bold,
+      fontSize: 13,
+      paddingHorizontal: 12,
+      paddingVertical: 6,
+      borderRadius: 16,
+      overflow: "hidden",
+      backgroundColor: colors.highlight,
+    },
+    card: {
+      paddingHorizontal: 16,
+      paddingVertical: 12,
+      minHeight: 48,
+      gap: 2,
+      borderRadius: 16,
+      borderWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+    listRow: { marginHorizontal: 16, marginBottom: 8 },
+    empty: { alignItems: "center", padding: 24, gap: 12 },
+  }),
+);

@@ -1,0 +1,47 @@
+import { StyleSheet } from "react-native";
+import { defineSheet } from "@/common/styles/defineSheet";
+import { FONT } from "@/utils/constants/fonts";
+
+export const useControlStyles = defineSheet(({ colors }) =>
+  StyleSheet.create({
+    button: { borderRadius: 12, maxWidth: "100%" },
+    buttonContent: { minHeight: 48 },
+    tightLabel: { marginHorizontal: 4 },
+    iconButton: { width: 48, height: 48, margin: 0 },
+    input: { backgroundColor: colors.surface },
+    roomyInput: { backgroundColor: colors.surface, minHeight: 160 },
+    inputOutline: { borderRadius: 12 },
+    pillTarget: {
+      minHeight: 48,
+      minWidth: 48,
+      maxWidth: 260,
+      justifyContent: "center",
+      borderRadius: 18,
+    },
+    pill: {
+      fontFamily: FONT.bold,
+      fontSize: 13,
+      textAlign: "center",
+      paddingHorizontal: 14,
+      paddingVertical: 8,
+      borderRadius: 18,
+      borderWidth: 1,
+      overflow: "hidden",
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+    pillChosen: {
+      color: colors.onPrimary,
+      borderColor: colors.primary,
+      backgroundColor: colors.primary,
+    },
+    pillStrip: { flexGrow: 0, flexShrink: 1 },
+    pillGap: { gap: 8 },
+    switchRow: {
+      flexDirection: "row",
+      alignItems: "center",
+      gap: 12,
+      minHeight: 48,
+    },
+  }),
+);

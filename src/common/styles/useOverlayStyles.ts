@@ -1,0 +1,65 @@
+import { StyleSheet } from "react-native";
+import { defineSheet } from "@/common/styles/defineSheet";
+
+export const useOverlayStyles = defineSheet(({ colors }) =>
+  StyleSheet.create({
+    layer: { position: "absolute", top: 0, right: 0, bottom: 0, left: 0 },
+    scrim: {
+      position: "absolute",
+      top: 0,
+      right: 0,
+      bottom: 0,
+      left: 0,
+      backgroundColor: "#020617aa",
+    },
+    dialogPlace: {
+      flex: 1,
+      justifyContent: "center",
+      padding: 20,
+      pointerEvents: "box-none",
+    },
+    dialog: {
+      width: "100%",
+      maxWidth: 480,
+      maxHeight: "90%",
+      alignSelf: "center",
+      padding: 20,
+      gap: 12,
+      borderRadius: 24,
+      borderWidth: 1,
+      borderColor: colors.accent,
+      backgroundColor: colors.background,
+    },
+    dialogBody: { flexGrow: 0 },
+    sheet: {
+      borderRadius: 24,
+      borderBottomLeftRadius: 0,
+      borderBottomRightRadius: 0,
+      backgroundColor: colors.background,
+    },
+    sheetBody: { flex: 1, width: "100%", maxWidth: 768, alignSelf: "center" },
+    sheetEdge: { padding: 16, gap: 8 },
+    toastPlace: {
+      position: "absolute",
+      left: 12,
+      right: 12,
+      bottom: 88,
+      pointerEvents: "box-none",
+    },
+    toast: {
+      width: "100%",
+      maxWidth: 560,
+      alignSelf: "center",
+      flexDirection: "row",
+      flexWrap: "wrap",
+      alignItems: "center",
+      justifyContent: "flex-end",
+      paddingHorizontal: 16,
+      borderRadius: 12,
+      borderWidth: 1,
+      borderColor: colors.primary,
+      backgroundColor: colors.surface,
+    },
+    toastText: { flexGrow: 1, flexShrink: 1, paddingVertical: 12 },
+  }),
+);

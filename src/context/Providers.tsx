@@ -1,0 +1,21 @@
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import type { ReactNode } from "react";
+import { I18nextProvider } from "react-i18next";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { LookProvider } from "@/context/LookProvider";
+import { i18n } from "@/utils/translates/i18n";
+
+type ProvidersProps = { children: ReactNode };
+
+export const Providers = ({ children }: ProvidersProps) => (
+  <GestureHandlerRootView>
+    <SafeAreaProvider>
+      <KeyboardProvider>
+        <I18nextProvider i18n={i18n}>
+          <LookProvider>{children}</LookProvider>
+        </I18nextProvider>
+      </KeyboardProvider>
+    </SafeAreaProvider>
+  </GestureHandlerRootView>
+);

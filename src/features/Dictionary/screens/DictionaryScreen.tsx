@@ -1,0 +1,67 @@
+import type { FlashListRef, ListRenderItem } from "@shopify/flash-list";
+import { useCallback, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { ActionButton } from "@/common/components/ActionButton";
+import { ListScreen } from "@/common/components/ListScreen";
+import { useOpen } from "@/common/hooks/useOpen";
+import { useRecordList } from "@/common/hooks/useRecordList";
+import { EntryRow } from "@/features/Dictionary/components/EntryRow";
+import { LetterIndex } from "@/features/Dictionary/components/LetterIndex";
+import { MoveResults } from "@/features/Dictionary/components/MoveResults";
+import type { DictEntry } from "@/features/Dictionary/services/entry";
+import { dictionary } from "@/features/Dictionary/services/store";
+import { useTransferSheets } from "@/features/Transfer/hooks/useTransferSheets";
+import { abridge } from "@/utils/functions/text";
+
+export const DictionaryScreen = () => {
+  const { t } = useTranslation();
+  const open = useOpen();
+  const list = useRecordList(dictionary);
+  const transfer = useTransferSheets(list);
+  const listRef = useRef<FlashListRef<DictEntry>>(null);
+  const { needle, results, category } = list;
+  const renderRow = useCallback<ListRenderItem<DictEntry>>(
+    ({ item }) => (
+      <EntryRow
+        entry={item}
+        needle={needle}
+        onOpen={(id) => open("EntryEditor", { id })}
+      />
+    ),
+    [needle, open],
+  );
+  const typedKey = list.query.trim();
+  return (
+    <ListScreen
+      list={list}
+      transfer={transfer}
+      rows={results}
+      renderRow={renderRow}
+      listRef={listRef}
+      tagged={list.records}
+      count={t("dictionary.count", { total: list.records.length })}
+      onAdd={() => open("EntryEditor", { category })}
+      tool={
+        needle ? (
+          <MoveResults entries={results} categories={list.categories} />
+        ) : (
+          <LetterIndex
+            entries={results}
+            onJump={(index) =>
+              listRef.current?.scrollToIndex({ index, animated: false })
+            }
+          />
+        )
+      }
+      noMatchAction={
+        needle && !needle.startsWith("#") ? (
+          <ActionButton
+            mode="outlined"
+            label={t("dictionary.addQuery", { query: abridge(typedKey, 16) })}
+            onPress={() => open("EntryEditor", { typedKey, category })}
+          />
+        ) : null
+      }
+    />
+  );
+};

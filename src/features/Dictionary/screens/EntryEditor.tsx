@@ -1,0 +1,138 @@
+import { useMemo } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Text } from "react-native-paper";
+import { ActionButton } from "@/common/components/ActionButton";
+import { EditorScreen } from "@/common/components/EditorScreen";
+import { FormField } from "@/common/components/FormField";
+import { useEditor, useOpened } from "@/common/hooks/useEditor";
+import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import { entryChecks } from "@/features/Dictionary/services/entry";
+import {
+  dictionary,
+  type EntryForm,
+  findClash,
+  rememberedCategory,
+  saveEntry,
+} from "@/features/Dictionary/services/store";
+import {
+  createExport,
+  sendFile,
+} from "@/features/Transfer/services/exportRecords";
+import type { ScreenProps } from "@/utils/constants/routes";
+import { countCategories } from "@/utils/functions/categories";
+import { parseTags } from "@/utils/functions/tags";
+import { abridge, cleanAndTrim, firstLine } from "@/utils/functions/text";
+import { showToast } from "@/utils/services/feedback";
+import { deleteWithUndo } from "@/utils/services/section/actions";
+
+export const EntryEditor = ({
+  route: { params },
+}: ScreenProps<"EntryEditor">) => {
+  const { t } = useTranslation();
+  const base = useBaseStyles();
+  const opened = useOpened(dictionary, params.id);
+  const { records } = dictionary.useStore();
+  const { form, control, leave, saveThen, handleSave } = useEditor<EntryForm>(
+    {
+      key: opened?.key ?? params.typedKey ?? "",
+      value: opened?.value ?? "",
+      category: opened?.category ?? params.category ?? rememberedCategory(),
+    },
+    (values) => saveEntry(values, opened),
+  );
+  const [key, value] = useWatch({ control, name: ["key", "value"] });
+  const clash = useMemo(
+    () => findClash(records, key, opened?.id),
+    [records, key, opened],
+  );
+
+  const handleAddAnother = () =>
+    saveThen((saved) => {
+      showToast({ message: t("dictionary.saved", { key: saved.key.trim() }) });
+      form.setFocus("key");
+      form.reset({ key: "", value: "", category: saved.category });
+    });
+  const handleShare = () =>
+    form.handleSubmit((typed) => {
+      if (!opened) return;
+      const entry = {
+        ...opened,
+        key: cleanAndTrim(typed.key),
+        value: cleanAndTrim(typed.value),
+        category: cleanAndTrim(typed.category),
+      };
+      void sendFile(
+        createExport(dictionary, {
+          scope: "entry",
+          records: [entry],
+          subject: entry.key,
+        }),
+      );
+    })();
+
+  return (
+    <EditorScreen
+      title={t(opened ? "dictionary.edit" : "dictionary.new")}
+      onSave={handleSave}
+      onDelete={
+        opened &&
+        (async () =>
+          (await deleteWithUndo(dictionary, opened.id, opened.key)) && leave())
+      }
+    >
+      <FormField
+        control={control}
+        name="key"
+        label={t("field.key")}
+        check={entryChecks.key}
+        autoFocus={!opened}
+        autoCapitalize="none"
+        autoCorrect={false}
+        hint={
+          clash &&
+          t("dictionary.alreadyThere", {
+            value: abridge(firstLine(clash.value), 80),
+          })
+        }
+      />
+      <FormField
+        multiline
+        control={control}
+        name="value"
+        label={t("field.value")}
+        check={entryChecks.value}
+        hint={t("dictionary.tagHint")}
+      />
+      <View style={base.actions}>
+        {parseTags(value).map((tag) => (
+          <Text key={tag} style={base.badge}>
+            {["#", tag]}
+          </Text>
+        ))}
+      </View>
+      <FormField
+        control={control}
+        name="category"
+        label={t("field.category")}
+        check={entryChecks.category}
+        categories={countCategories(records)}
+      />
+      {opened ? (
+        <ActionButton
+          mode="outlined"
+          icon="share-variant-outline"
+          label={t("dictionary.share")}
+          onPress={handleShare}
+        />
+      ) : (
+        <ActionButton
+          mode="outlined"
+          label={t("dictionary.addAnother")}
+          onPress={handleAddAnother}
+        />
+      )}
+    </EditorScreen>
+  );
+};

@@ -1,0 +1,21 @@
+import { StyleSheet } from "react-native";
+import { defineSheet } from "@/common/styles/defineSheet";
+import { FONT } from "@/utils/constants/fonts";
+
+export const useEntryRowStyles = defineSheet(({ colors }) =>
+  StyleSheet.create({
+    reveal: { width: 104 },
+    action: {
+      position: "absolute",
+      top: 0,
+      bottom: 0,
+      right: 0,
+      width: 96,
+      alignItems: "center",
+      justifyContent: "center",
+      borderRadius: 16,
+      backgroundColor: colors.error,
+    },
+    actionLabel: { fontFamily: FONT.bold, color: colors.onPrimary },
+  }),
+);

@@ -1,0 +1,50 @@
+import type { ListRenderItem } from "@shopify/flash-list";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { TouchableRipple } from "react-native-paper";
+import { ListScreen } from "@/common/components/ListScreen";
+import { MatchText } from "@/common/components/MatchText";
+import { useOpen } from "@/common/hooks/useOpen";
+import { useRecordList } from "@/common/hooks/useRecordList";
+import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import type { Memory } from "@/features/Memories/services/memory";
+import { memories } from "@/features/Memories/services/store";
+import { useTransferSheets } from "@/features/Transfer/hooks/useTransferSheets";
+
+export const MemoriesScreen = () => {
+  const { t } = useTranslation();
+  const base = useBaseStyles();
+  const open = useOpen();
+  const list = useRecordList(memories);
+  const transfer = useTransferSheets(list);
+  const renderRow: ListRenderItem<Memory> = ({ item }) => (
+    <View role="listitem" style={base.listRow}>
+      <TouchableRipple
+        borderless
+        role="button"
+        style={base.card}
+        onPress={() => open("MemoryEditor", { id: item.id })}
+      >
+        <View>
+          <MatchText
+            text={item.date}
+            needle={list.needle}
+            style={base.heading}
+          />
+          <MatchText text={item.text} needle={list.needle} style={base.muted} />
+        </View>
+      </TouchableRipple>
+    </View>
+  );
+  return (
+    <ListScreen
+      list={list}
+      transfer={transfer}
+      rows={list.results}
+      renderRow={renderRow}
+      tagged={list.records}
+      count={t("memories.count", { total: list.records.length })}
+      onAdd={() => open("MemoryEditor", {})}
+    />
+  );
+};

@@ -1,0 +1,63 @@
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { CalendarToggle } from "@/common/components/CalendarToggle";
+import { EditorScreen } from "@/common/components/EditorScreen";
+import { FormField } from "@/common/components/FormField";
+import { WhenField } from "@/common/components/WhenField";
+import { useEditor, useOpened } from "@/common/hooks/useEditor";
+import { memoryChecks } from "@/features/Memories/services/memory";
+import {
+  memories,
+  type MemoryForm,
+  saveMemory,
+} from "@/features/Memories/services/store";
+import type { ScreenProps } from "@/utils/constants/routes";
+import { localDay } from "@/utils/functions/dates";
+import { deleteRecord } from "@/utils/services/section/actions";
+
+const AS_TYPED = { shouldDirty: true, shouldValidate: true };
+
+export const MemoryEditor = ({
+  route: { params },
+}: ScreenProps<"MemoryEditor">) => {
+  const { t } = useTranslation();
+  const opened = useOpened(memories, params.id);
+  const { form, control, leave, handleSave } = useEditor<MemoryForm>(
+    {
+      date: opened?.date ?? localDay(new Date()),
+      text: opened?.text ?? "",
+      isInCalendar: !!opened?.calendarEventId,
+    },
+    (values) => saveMemory(values, opened),
+  );
+  const isInCalendar = useWatch({ control, name: "isInCalendar" });
+  return (
+    <EditorScreen
+      title={t(opened ? "memories.edit" : "memories.new")}
+      onSave={handleSave}
+      onDelete={
+        opened &&
+        (async () =>
+          (await deleteRecord(memories, opened.id, opened.text)) && leave())
+      }
+    >
+      <WhenField
+        control={control}
+        name="date"
+        mode="date"
+        onPick={(day) => form.setValue("date", day, AS_TYPED)}
+      />
+      <FormField
+        multiline
+        control={control}
+        name="text"
+        label={t("field.text")}
+        check={memoryChecks.text}
+      />
+      <CalendarToggle
+        isOn={isInCalendar}
+        onChange={(isOn) => form.setValue("isInCalendar", isOn, AS_TYPED)}
+      />
+    </EditorScreen>
+  );
+};

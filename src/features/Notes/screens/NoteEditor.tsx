@@ -1,0 +1,85 @@
+import { useTranslation } from "react-i18next";
+import { ActionButton } from "@/common/components/ActionButton";
+import { EditorScreen } from "@/common/components/EditorScreen";
+import { FormField } from "@/common/components/FormField";
+import { useEditor, useOpened } from "@/common/hooks/useEditor";
+import { noteChecks } from "@/features/Notes/services/note";
+import {
+  type NoteForm,
+  notes,
+  saveNote,
+  toNoteFile,
+} from "@/features/Notes/services/store";
+import { sendFile } from "@/features/Transfer/services/exportRecords";
+import { DEFAULT_CATEGORY } from "@/utils/constants/limits";
+import type { ScreenProps } from "@/utils/constants/routes";
+import { countCategories } from "@/utils/functions/categories";
+import { cleanText } from "@/utils/functions/text";
+import { deleteWithUndo } from "@/utils/services/section/actions";
+
+export const NoteEditor = ({
+  route: { params },
+}: ScreenProps<"NoteEditor">) => {
+  const { t } = useTranslation();
+  const opened = useOpened(notes, params.id);
+  const { records } = notes.useStore();
+  const { form, control, leave, handleSave } = useEditor<NoteForm>(
+    {
+      category: opened?.category ?? params.category ?? DEFAULT_CATEGORY,
+      title: opened?.title ?? "",
+      body: opened?.body ?? "",
+    },
+    (values) => saveNote(values, opened),
+  );
+  const checkBody = (text: string) =>
+    noteChecks.body(text) ??
+    ((text + form.getValues("title")).trim()
+      ? undefined
+      : t("notes.needsText"));
+  return (
+    <EditorScreen
+      title={t(opened ? "notes.edit" : "notes.new")}
+      onSave={handleSave}
+      onDelete={
+        opened &&
+        (async () =>
+          (await deleteWithUndo(
+            notes,
+            opened.id,
+            opened.title || opened.body,
+          )) && leave())
+      }
+    >
+      <FormField
+        control={control}
+        name="category"
+        label={t("field.category")}
+        check={noteChecks.category}
+        categories={countCategories(records)}
+      />
+      <FormField
+        control={control}
+        name="title"
+        label={t("field.title")}
+        check={noteChecks.title}
+      />
+      <FormField
+        multiline
+        numberOfLines={14}
+        control={control}
+        name="body"
+        label={t("field.body")}
+        check={checkBody}
+        clean={cleanText}
+      />
+      {opened && (
+        <ActionButton
+          mode="outlined"
+          icon="share-variant-outline"
+          label={t("notes.share")}
+          onPress={() => sendFile(toNoteFile(form.getValues()))}
+        />
+      )}
+    </EditorScreen>
+  );
+};

@@ -1,0 +1,24 @@
+import { StyleSheet } from "react-native";
+import { defineSheet } from "@/common/styles/defineSheet";
+
+export const useNoteCardStyles = defineSheet(({ colors }) =>
+  StyleSheet.create({
+    cell: { flex: 1, paddingBottom: 12, paddingHorizontal: 6 },
+    first: { paddingLeft: 16 },
+    last: { paddingRight: 16 },
+    card: {
+      flex: 1,
+      borderRadius: 24,
+      borderWidth: 1,
+      borderColor: colors.accent,
+      backgroundColor: colors.surface,
+    },
+    content: { flex: 1, minHeight: 156, padding: 16, gap: 8 },
+    date: {
+      marginTop: "auto",
+      alignSelf: "flex-end",
+      fontSize: 12,
+      color: colors.muted,
+    },
+  }),
+);

@@ -1,0 +1,98 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { EditorScreen } from "@/common/components/EditorScreen";
+import { FormField } from "@/common/components/FormField";
+import { Pills } from "@/common/components/Pills";
+import { useEditor } from "@/common/hooks/useEditor";
+import { dictionary } from "@/features/Dictionary/services/store";
+import { notes } from "@/features/Notes/services/store";
+import { SECTIONS } from "@/features/Settings/services/sections";
+import type { ScreenProps } from "@/utils/constants/routes";
+import {
+  type Categorised,
+  countCategories,
+  createCategorySpeller,
+} from "@/utils/functions/categories";
+import { cleanAndTrim } from "@/utils/functions/text";
+import { ask } from "@/utils/services/feedback";
+import { moveToCategory } from "@/utils/services/section/categories";
+
+type CategoryForm = { source: string; target: string };
+
+export const CategoryEditor = ({
+  route: {
+    params: { mode },
+  },
+}: ScreenProps<"CategoryEditor">) => {
+  const { t } = useTranslation();
+  const [name, setName] = useState<"dictionary" | "notes">("dictionary");
+  const stored = {
+    dictionary: dictionary.useStore().records,
+    notes: notes.useStore().records,
+  };
+  const categories = countCategories(stored[name]);
+  const spell = createCategorySpeller(categories);
+  const exists = (text: string) =>
+    categories.some((one) => one.name === spell(text));
+
+  const { form, control, handleSave } = useEditor<CategoryForm>(
+    { source: "", target: "" },
+    async (values) => {
+      const source = spell(cleanAndTrim(values.source));
+      const target = cleanAndTrim(values.target);
+      if (mode === "rename" && exists(target) && spell(target) !== source) {
+        const title = t("categories.mergeQuestion", {
+          source,
+          target: spell(target),
+        });
+        if (!(await ask({ title, confirmLabel: t("categories.mergeConfirm") })))
+          return false;
+      }
+      const isChosen = ({ category }: Categorised) => category === source;
+      return name === "notes"
+        ? moveToCategory(notes, isChosen, target)
+        : moveToCategory(dictionary, isChosen, target);
+    },
+  );
+  const checkExisting = (text: string) =>
+    exists(text) ? undefined : t("categories.unknown");
+  const checkTarget = (text: string) => {
+    if (text === "" || text === cleanAndTrim(form.getValues("source")))
+      return t("categories.same");
+    return mode === "merge"
+      ? checkExisting(text)
+      : SECTIONS[name].format.checkCategory?.(text);
+  };
+  return (
+    <EditorScreen
+      title={t(`categories.${mode}`)}
+      saveLabel={t(`categories.${mode}Confirm`)}
+      onSave={handleSave}
+    >
+      <Pills
+        label={t("categories.section")}
+        options={(["dictionary", "notes"] as const).map((value) => ({
+          value,
+          label: t(`${value}.title`),
+        }))}
+        chosen={name}
+        onChoose={setName}
+      />
+      <FormField
+        control={control}
+        name="source"
+        label={t("field.category")}
+        check={checkExisting}
+        categories={categories}
+        hint={categories.length === 0 ? t("categories.none") : undefined}
+      />
+      <FormField
+        control={control}
+        name="target"
+        label={t(mode === "merge" ? "categories.into" : "categories.newName")}
+        check={checkTarget}
+        categories={mode === "merge" ? categories : undefined}
+      />
+    </EditorScreen>
+  );
+};

@@ -1,0 +1,56 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Icon, TouchableRipple } from "react-native-paper";
+import { MatchText } from "@/common/components/MatchText";
+import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import { useLook } from "@/context/LookProvider";
+import { setStatus } from "@/features/Todos/services/store";
+import { reminderOf, type Todo } from "@/features/Todos/services/todo";
+import { useTodoRowStyles } from "@/features/Todos/styles/useTodoRowStyles";
+import { localDayAndTime } from "@/utils/functions/dates";
+
+type TodoRowProps = { todo: Todo; needle: string; onOpen: () => void };
+
+export const TodoRow = ({ todo, needle, onOpen }: TodoRowProps) => {
+  const { t } = useTranslation();
+  const base = useBaseStyles();
+  const styles = useTodoRowStyles();
+  const { colors } = useLook();
+  const isDone = todo.status === "done";
+  return (
+    <View
+      role="listitem"
+      style={[base.listRow, base.card, base.row, styles.card]}
+    >
+      <TouchableRipple
+        borderless
+        role="checkbox"
+        aria-checked={isDone}
+        aria-label={t("todos.markDone", { title: todo.title })}
+        style={styles.checkbox}
+        onPress={() => setStatus(todo.id, isDone ? "open" : "done")}
+      >
+        <Icon
+          source={isDone ? "checkbox-marked" : "checkbox-blank-outline"}
+          size={24}
+          color={colors.primary}
+        />
+      </TouchableRipple>
+      <TouchableRipple role="button" style={styles.body} onPress={onOpen}>
+        <View>
+          <MatchText text={todo.title} needle={needle} style={base.heading} />
+          <MatchText
+            text={localDayAndTime(todo.due)}
+            needle={needle}
+            style={base.muted}
+          />
+        </View>
+      </TouchableRipple>
+      {reminderOf(todo) && (
+        <View accessible role="img" aria-label={t("todos.hasReminder")}>
+          <Icon source="bell-outline" size={20} color={colors.primary} />
+        </View>
+      )}
+    </View>
+  );
+};

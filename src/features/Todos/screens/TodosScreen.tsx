@@ -1,0 +1,70 @@
+import type { ListRenderItem } from "@shopify/flash-list";
+import { useEffect, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { AppState } from "react-native";
+import { Text } from "react-native-paper";
+import { ListScreen } from "@/common/components/ListScreen";
+import { useOpen } from "@/common/hooks/useOpen";
+import { useRecordList } from "@/common/hooks/useRecordList";
+import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import { TodoRow } from "@/features/Todos/components/TodoRow";
+import { todos } from "@/features/Todos/services/store";
+import {
+  type Todo,
+  type TodoGroup,
+  withHeadings,
+} from "@/features/Todos/services/todo";
+import { useTransferSheets } from "@/features/Transfer/hooks/useTransferSheets";
+
+/** The time now, renewed each minute and on return to the app. */
+const useNow = () => {
+  const [now, setNow] = useState(() => new Date());
+  useEffect(() => {
+    const renew = () => setNow(new Date());
+    const timer = setTimeout(renew, 60_000 - (Date.now() % 60_000));
+    const subscription = AppState.addEventListener("change", renew);
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
+  }, [now]);
+  return now;
+};
+
+export const TodosScreen = () => {
+  const { t } = useTranslation();
+  const base = useBaseStyles();
+  const open = useOpen();
+  const list = useRecordList(todos);
+  const transfer = useTransferSheets(list);
+  const now = useNow();
+  const rows = useMemo(
+    () => withHeadings(list.results, now),
+    [list.results, now],
+  );
+  const renderRow: ListRenderItem<Todo | TodoGroup> = ({ item }) =>
+    typeof item === "string" ? (
+      <Text role="heading" style={[base.listRow, base.heading]}>
+        {t(`todos.${item}`)}
+      </Text>
+    ) : (
+      <TodoRow
+        todo={item}
+        needle={list.needle}
+        onOpen={() => open("TodoEditor", { id: item.id })}
+      />
+    );
+  const openCount = list.records.filter(
+    ({ status }) => status === "open",
+  ).length;
+  return (
+    <ListScreen
+      list={list}
+      transfer={transfer}
+      rows={rows}
+      renderRow={renderRow}
+      count={t("todos.count", { open: openCount, total: list.records.length })}
+      onAdd={() => open("TodoEditor", {})}
+    />
+  );
+};

@@ -1,0 +1,16 @@
+import { StyleSheet } from "react-native";
+import { defineSheet } from "@/common/styles/defineSheet";
+
+export const useTodoRowStyles = defineSheet(() =>
+  StyleSheet.create({
+    card: { paddingVertical: 0, paddingLeft: 4 },
+    checkbox: {
+      width: 48,
+      height: 48,
+      alignItems: "center",
+      justifyContent: "center",
+      borderRadius: 24,
+    },
+    body: { flex: 1, paddingVertical: 12 },
+  }),
+);

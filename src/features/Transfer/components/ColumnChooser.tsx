@@ -1,0 +1,89 @@
+import range from "lodash/range";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { Text } from "react-native-paper";
+import { ActionButton } from "@/common/components/ActionButton";
+import { Pills } from "@/common/components/Pills";
+import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import { abridge, firstLine } from "@/utils/functions/text";
+import {
+  type ColumnChoice,
+  isComplete,
+  type Layout,
+} from "@/utils/functions/textFile/layout";
+import { filledWidth } from "@/utils/functions/textFile/rows";
+import type { Table } from "@/utils/functions/textFile/table";
+import type { Column } from "@/utils/functions/textFile/types";
+
+type ColumnChooserProps = {
+  columns: readonly Column[];
+  table: Table;
+  layout: Layout;
+  onChoose: (choice: ColumnChoice) => void;
+};
+
+export const ColumnChooser = ({
+  columns,
+  table,
+  layout,
+  onChoose,
+}: ColumnChooserProps) => {
+  const { t } = useTranslation();
+  const base = useBaseStyles();
+  const [choice, setChoice] = useState<ColumnChoice>(layout.columns ?? []);
+  const sample = table.rows.slice(layout.headerRow ?? 0).slice(0, 20);
+  const numbered = range(
+    Math.max(2, ...sample.map(({ cells }) => filledWidth(cells))),
+  ).map((value) => ({
+    value,
+    label: t("import.column", { number: value + 1 }),
+  }));
+  return (
+    <ScrollView contentContainerStyle={base.gutter}>
+      <Text style={base.heading}>{t("import.columnsQuestion")}</Text>
+      <ScrollView horizontal tabIndex={0} contentContainerStyle={base.stack}>
+        {numbered.map(({ value, label }) => (
+          <View key={value} style={base.card}>
+            <Text style={base.text}>{label}</Text>
+            {sample.slice(0, 3).map(({ line, cells }) => (
+              <Text key={line} style={base.muted}>
+                {abridge(firstLine(cells[value] ?? ""), 20) || " "}
+              </Text>
+            ))}
+          </View>
+        ))}
+      </ScrollView>
+      {columns.map(({ field, isRequired }, at) => (
+        <View key={field}>
+          <Text style={base.text}>{t(`field.${field}`)}</Text>
+          <Pills<number | undefined>
+            label={t(`field.${field}`)}
+            options={
+              isRequired
+                ? numbered
+                : [
+                    { value: undefined, label: t("import.noColumn") },
+                    ...numbered,
+                  ]
+            }
+            chosen={choice[at]}
+            onChoose={(index) =>
+              setChoice(
+                columns.map((_, other) =>
+                  other === at ? index : choice[other],
+                ),
+              )
+            }
+          />
+        </View>
+      ))}
+      <ActionButton
+        mode="contained"
+        label={t("action.continue")}
+        isDisabled={!isComplete(choice, columns)}
+        onPress={() => onChoose(choice)}
+      />
+    </ScrollView>
+  );
+};

@@ -1,0 +1,128 @@
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
+import { Text } from "react-native-paper";
+import { ActionButton } from "@/common/components/ActionButton";
+import { CategoryChips } from "@/common/components/CategoryChips";
+import { Pills } from "@/common/components/Pills";
+import { Sheet } from "@/common/components/Sheet";
+import type { RecordList } from "@/common/hooks/useRecordList";
+import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import {
+  createExport,
+  type Destination,
+  sendFile,
+} from "@/features/Transfer/services/exportRecords";
+import type { StoredRecord } from "@/utils/functions/records/types";
+import { files } from "@/utils/services/files";
+
+type ExportSheetProps<Item extends StoredRecord> = {
+  list: RecordList<Item>;
+  onClose: () => void;
+};
+
+export const ExportSheet = <Item extends StoredRecord>({
+  list,
+  onClose,
+}: ExportSheetProps<Item>) => {
+  const { t } = useTranslation();
+  const base = useBaseStyles();
+  const { section, records, results, categories } = list;
+  const [scope, setScope] = useState<"all" | "search" | "category">("all");
+  const [category = "", setCategory] = useState(
+    list.category ?? categories[0]?.name,
+  );
+  const [fraction, setFraction] = useState<number>();
+  const [stop] = useState(() => new AbortController());
+  useEffect(() => () => stop.abort(), [stop]);
+  const totals = {
+    all: records.length,
+    search: results.length,
+    category: categories.find(({ name }) => name === category)?.count ?? 0,
+  };
+  const options = (["all", "search", "category"] as const)
+    .filter(
+      (value) =>
+        value === "all" ||
+        (value === "search" ? list.needle : categories.length > 0),
+    )
+    .map((value) => ({
+      value,
+      label: t(`export.${value}`, { total: totals[value] }),
+    }));
+
+  const handleExport = async (destination: Destination) => {
+    setFraction(0);
+    const selection =
+      scope === "search"
+        ? { scope, records: results }
+        : scope === "all"
+          ? { scope }
+          : { scope, category };
+    const isSent = await sendFile(
+      createExport(section, selection, {
+        signal: stop.signal,
+        onProgress: setFraction,
+      }),
+      destination,
+    );
+    if (isSent) onClose();
+    else setFraction(undefined);
+  };
+  const isDisabled = fraction !== undefined || totals[scope] === 0;
+  return (
+    <Sheet
+      title={t("export.title", {
+        section: t(`${section.format.rules.name}.title`),
+      })}
+      onClose={onClose}
+      progress={
+        fraction === undefined
+          ? undefined
+          : { label: t("export.writing"), fraction }
+      }
+      actions={
+        <>
+          {files.saveToFolder && (
+            <ActionButton
+              mode="outlined"
+              label={t("export.toFolder")}
+              isDisabled={isDisabled}
+              onPress={() => handleExport("folder")}
+            />
+          )}
+          <ActionButton
+            mode="contained"
+            label={t("export.share")}
+            isDisabled={isDisabled}
+            onPress={() => handleExport("share")}
+          />
+        </>
+      }
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={base.gutter}
+      >
+        <Pills
+          label={t("export.scope")}
+          options={options}
+          chosen={scope}
+          onChoose={setScope}
+        />
+        {scope === "category" && (
+          <CategoryChips
+            categories={categories}
+            chosen={category}
+            onChoose={setCategory}
+          />
+        )}
+        {totals[scope] === 0 && (
+          <Text style={base.text}>{t("export.nothing")}</Text>
+        )}
+        <Text style={base.muted}>{t("export.howToEdit")}</Text>
+        <Text style={base.muted}>{t("export.howToReturn")}</Text>
+      </ScrollView>
+    </Sheet>
+  );
+};

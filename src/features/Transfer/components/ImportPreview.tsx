@@ -1,0 +1,85 @@
+import { FlashList, type ListRenderItem } from "@shopify/flash-list";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Text } from "react-native-paper";
+import { useStore } from "zustand";
+import { MatchText } from "@/common/components/MatchText";
+import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import { OverwriteCard } from "@/features/Transfer/components/OverwriteCard";
+import {
+  PreviewOptions,
+  type PreviewProps,
+} from "@/features/Transfer/components/PreviewOptions";
+import {
+  type PreviewRow,
+  toPreviewRows,
+  verdictsFor,
+} from "@/features/Transfer/services/previewRows";
+import type { Problem } from "@/utils/functions/problem";
+import type { StoredRecord } from "@/utils/functions/records/types";
+import { verdictOn } from "@/utils/functions/textFile/decide";
+import type { Cells } from "@/utils/functions/textFile/types";
+import { describeProblem } from "@/utils/translates/i18n";
+
+const KEEP_NO_POSITION = { disabled: true };
+
+export const ImportPreview = <Item extends StoredRecord>(
+  props: PreviewProps<Item>,
+) => {
+  const { t } = useTranslation();
+  const base = useBaseStyles();
+  const { session, plan } = props;
+  const { format } = session;
+  const decisions = useStore(session.store, (state) => state.decisions);
+  const rows = useMemo(() => toPreviewRows(plan), [plan]);
+
+  const renderCard = (title: string, detail: string, problem?: Problem) => (
+    <View style={[base.listRow, base.card]}>
+      <MatchText text={title} needle="" style={base.text} />
+      <MatchText text={detail} needle="" lines={2} style={base.muted} />
+      {problem && <Text style={base.error}>{describeProblem(problem)}</Text>}
+    </View>
+  );
+  const renderCells = ([first = "", ...rest]: Cells) =>
+    renderCard(first, rest.join(" · "));
+  const renderRow: ListRenderItem<PreviewRow<Item>> = ({ item }) => {
+    if ("id" in item) return renderCells(format.toCells(item));
+    if ("group" in item)
+      return (
+        <Text role="heading" style={[base.listRow, base.heading]}>
+          {t(`import.group.${item.group}`, { total: item.count })}
+        </Text>
+      );
+    if ("problem" in item)
+      return renderCard(
+        t("import.line", { line: item.line }),
+        item.text,
+        item.problem,
+      );
+    if (!("record" in item)) return renderCells(item.cells);
+    return (
+      <OverwriteCard
+        overwrite={item}
+        columns={format.columns}
+        verdicts={verdictsFor(format)}
+        verdict={verdictOn(item, decisions)}
+        onChoose={(verdict) =>
+          session.decide({
+            byId: { ...decisions.byId, [item.record.id]: verdict },
+          })
+        }
+      />
+    );
+  };
+  return (
+    <FlashList
+      data={rows}
+      extraData={decisions}
+      renderItem={renderRow}
+      ListHeaderComponent={<PreviewOptions {...props} />}
+      maintainVisibleContentPosition={KEEP_NO_POSITION}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+};

@@ -1,0 +1,87 @@
+import { useEffect, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+import { ActionButton } from "@/common/components/ActionButton";
+import { Sheet } from "@/common/components/Sheet";
+import type { RecordList } from "@/common/hooks/useRecordList";
+import { ColumnChooser } from "@/features/Transfer/components/ColumnChooser";
+import { ImportPreview } from "@/features/Transfer/components/ImportPreview";
+import { SourceChooser } from "@/features/Transfer/components/SourceChooser";
+import { createImportSession } from "@/features/Transfer/services/importStore";
+import type { StoredRecord } from "@/utils/functions/records/types";
+import { verdictOn } from "@/utils/functions/textFile/decide";
+import type { ColumnChoice } from "@/utils/functions/textFile/layout";
+
+type ImportSheetProps<Item extends StoredRecord> = {
+  list: RecordList<Item>;
+  onClose: () => void;
+};
+
+export const ImportSheet = <Item extends StoredRecord>({
+  list,
+  onClose,
+}: ImportSheetProps<Item>) => {
+  const { t } = useTranslation();
+  const { section, records } = list;
+  const [session] = useState(() => createImportSession(section));
+  const { reading, plan, decisions, activity, progress, targetCategory } =
+    useStore(session.store);
+  const [isChoosingColumns, setIsChoosingColumns] = useState(false);
+  useEffect(() => session.cancel, [session]);
+  useEffect(session.refresh, [session, records, activity]);
+  const isDecided = useMemo(
+    () => !!plan?.overwrites.every((one) => verdictOn(one, decisions)),
+    [plan, decisions],
+  );
+  const tabular = (isChoosingColumns || !plan) && reading?.tabular;
+  const categoryProblem = session.format.checkCategory?.(targetCategory);
+  const handleColumns = (columns: ColumnChoice) => {
+    setIsChoosingColumns(false);
+    void session.setOptions({ columns });
+  };
+  return (
+    <Sheet
+      title={t("import.title", {
+        section: t(`${section.format.rules.name}.title`),
+      })}
+      onClose={onClose}
+      progress={
+        activity && { label: t(`import.${activity}`), fraction: progress }
+      }
+      actions={
+        plan &&
+        !tabular && (
+          <ActionButton
+            mode="contained"
+            label={t("action.confirm")}
+            isDisabled={!!activity || !isDecided || !!categoryProblem}
+            onPress={async () => (await session.confirm()) && onClose()}
+          />
+        )
+      }
+    >
+      {tabular ? (
+        <ColumnChooser
+          columns={section.format.columns}
+          {...tabular}
+          onChoose={handleColumns}
+        />
+      ) : plan ? (
+        <ImportPreview
+          session={session}
+          plan={plan}
+          categories={list.categories}
+          onChooseColumns={() => setIsChoosingColumns(true)}
+        />
+      ) : (
+        !activity && (
+          <SourceChooser
+            section={section}
+            session={session}
+            onUndone={onClose}
+          />
+        )
+      )}
+    </Sheet>
+  );
+};

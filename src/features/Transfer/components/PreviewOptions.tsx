@@ -1,0 +1,127 @@
+import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+import { ActionButton } from "@/common/components/ActionButton";
+import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import type { ImportSession } from "@/features/Transfer/services/importStore";
+import type { CategoryCount } from "@/utils/functions/categories";
+import type { StoredRecord } from "@/utils/functions/records/types";
+import { cleanAndTrim } from "@/utils/functions/text";
+import type { ImportPlan } from "@/utils/functions/textFile/plan";
+
+export type PreviewProps<Item extends StoredRecord> = {
+  session: ImportSession<Item>;
+  plan: ImportPlan<Item>;
+  categories: readonly CategoryCount[];
+  onChooseColumns: () => void;
+};
+
+/** The preview's counts, and the choices that apply to the whole file. */
+export const PreviewOptions = <Item extends StoredRecord>({
+  session,
+  plan,
+  categories,
+  onChooseColumns,
+}: PreviewProps<Item>) => {
+  const { t } = useTranslation();
+  const base = useBaseStyles();
+  const { format } = session;
+  const { reading, sources, options, decisions } = useStore(session.store);
+  const [typed, setTyped] = useState(session.store.getState().targetCategory);
+  const doubtful = useMemo(
+    () => plan.overwrites.filter(({ doubt }) => doubt),
+    [plan],
+  );
+  const doubt = doubtful[0]?.doubt;
+  const problem = format.checkCategory?.(cleanAndTrim(typed));
+  const handleCategory = (text: string) => {
+    setTyped(text);
+    void session.setTargetCategory(cleanAndTrim(text));
+  };
+  return (
+    <View style={base.gutter}>
+      <Text role="status" style={base.heading}>
+        {t("import.summary", {
+          added: plan.added.length,
+          overwritten: plan.overwrites.length,
+          invalid: plan.invalid.length,
+        })}
+      </Text>
+      <Text style={base.muted}>
+        {t("import.details", {
+          unchanged: plan.unchanged,
+          repeated: plan.repeated.length,
+        })}
+      </Text>
+      {plan.newCategories.length > 0 && (
+        <Text style={base.muted}>
+          {t("import.newCategories", {
+            names: abridge(plan.newCategories.join(", "), 300),
+          })}
+        </Text>
+      )}
+      {doubt && (
+        <View style={base.card}>
+          <Text style={base.text}>
+            {t(`import.${doubt}`, { count: doubtful.length })}
+          </Text>
+          <Pills
+            label={t("import.forAll")}
+            options={verdictsFor(format).map((value) => ({
+              value,
+              label: t(`import.all.${value}`),
+            }))}
+            chosen={decisions.forAll}
+            onChoose={(forAll) => session.decide({ forAll })}
+          />
+        </View>
+      )}
+      {plan.missing.length > 0 && (
+        <SwitchRow
+          label={t("import.removeMissing", { count: plan.missing.length })}
+          isOn={!!decisions.isRemovingMissing}
+          onChange={(isRemovingMissing) =>
+            session.decide({ isRemovingMissing })
+          }
+        />
+      )}
+      {format.categoryColumn !== undefined && (
+        <CategoryField
+          label={t("field.category")}
+          categories={categories}
+          value={typed}
+          onChangeText={handleCategory}
+          error={problem && describeProblem(problem)}
+          hint={t(
+            reading?.tabular
+              ? "import.categoryHint"
+              : "import.documentCategoryHint",
+          )}
+        />
+      )}
+      {reading?.tabular?.layout.headerRow !== undefined && (
+        <SwitchRow
+          label={t("import.hasHeader")}
+          isOn={!options.isHeaderIgnored}
+          onChange={(isOn) => session.setOptions({ isHeaderIgnored: !isOn })}
+        />
+      )}
+      {format.fromDocument &&
+        sources.length === 1 &&
+        !reading?.tabular?.table.exports.length && (
+          <SwitchRow
+            label={t("import.asDocument")}
+            isOn={!reading?.tabular}
+            onChange={(isDocument) => session.setOptions({ isDocument })}
+          />
+        )}
+      {reading?.tabular && (
+        <ActionButton
+          icon="table-column"
+          label={t("import.changeColumns")}
+          onPress={onChooseColumns}
+        />
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,92 @@
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
+import { Text } from "react-native-paper";
+import { useStore } from "zustand";
+import { ActionButton } from "@/common/components/ActionButton";
+import { Field } from "@/common/components/Field";
+import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import { undoLastImport } from "@/features/Transfer/services/importRecords";
+import type { ImportSession } from "@/features/Transfer/services/importStore";
+import type { StoredRecord } from "@/utils/functions/records/types";
+import type { Section } from "@/utils/services/section/createSection";
+import { describeProblem } from "@/utils/translates/i18n";
+
+type SourceChooserProps<Item extends StoredRecord> = {
+  section: Section<Item>;
+  session: ImportSession<Item>;
+  onUndone: () => void;
+};
+
+export const SourceChooser = <Item extends StoredRecord>({
+  section,
+  session,
+  onUndone,
+}: SourceChooserProps<Item>) => {
+  const { t } = useTranslation();
+  const base = useBaseStyles();
+  const problem = useStore(session.store, (state) => state.problem);
+  const [pasted, setPasted] = useState<string>();
+  const [canUndo, setCanUndo] = useState(false);
+  useEffect(
+    () =>
+      void section.readHistory().then(
+        ({ canUndoImport }) => setCanUndo(canUndoImport),
+        () => undefined,
+      ),
+    [section],
+  );
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={base.gutter}
+    >
+      {problem && (
+        <Text role="alert" style={[base.card, base.error]}>
+          {describeProblem(problem)}
+        </Text>
+      )}
+      <Text style={base.text}>
+        {t(`${section.format.rules.name}.importHint`)}
+      </Text>
+      <Text style={base.muted}>{t("import.promise")}</Text>
+      <ActionButton
+        mode="contained"
+        icon="file-outline"
+        label={t("import.chooseFile")}
+        onPress={session.chooseFiles}
+      />
+      {pasted === undefined ? (
+        <ActionButton
+          mode="outlined"
+          icon="content-paste"
+          label={t("import.paste")}
+          onPress={() => setPasted("")}
+        />
+      ) : (
+        <>
+          <Field
+            multiline
+            autoFocus
+            label={t("import.pasted")}
+            value={pasted}
+            onChangeText={setPasted}
+          />
+          <ActionButton
+            mode="outlined"
+            label={t("import.preview")}
+            isDisabled={!pasted.trim()}
+            onPress={() => session.paste(pasted)}
+          />
+        </>
+      )}
+      {canUndo && (
+        <ActionButton
+          icon="undo"
+          label={t("import.undo")}
+          onPress={async () => (await undoLastImport(section)) && onUndone()}
+        />
+      )}
+    </ScrollView>
+  );
+};

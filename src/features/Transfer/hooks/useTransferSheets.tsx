@@ -1,0 +1,23 @@
+import { useState } from "react";
+import type { RecordList } from "@/common/hooks/useRecordList";
+import { ExportSheet } from "@/features/Transfer/components/ExportSheet";
+import { ImportSheet } from "@/features/Transfer/components/ImportSheet";
+import type { StoredRecord } from "@/utils/functions/records/types";
+
+/** The Import and Export sheets of a list tab. */
+export const useTransferSheets = <Item extends StoredRecord>(
+  list: RecordList<Item>,
+) => {
+  const [shown, setShown] = useState<"import" | "export">();
+  const handleClose = () => setShown(undefined);
+  return {
+    onImport: () => setShown("import"),
+    onExport: () => setShown("export"),
+    sheet:
+      shown === "import" ? (
+        <ImportSheet list={list} onClose={handleClose} />
+      ) : (
+        shown && <ExportSheet list={list} onClose={handleClose} />
+      ),
+  };
+};

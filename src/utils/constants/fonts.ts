@@ -1,0 +1,5 @@
+export const FONT = {
+  light: "InterLight",
+  regular: "InterRegular",
+  bold: "InterSemiBold",
+};
