@@ -7,7 +7,7 @@ import type { Line } from "@/utils/functions/textFile/types";
 const SAMPLE_ROWS = 200;
 const SAMPLE_CHARACTERS = 1_000_000;
 // Not the `m` flag, which also takes U+2028 inside a cell for a line end.
-const APP_HEADER_SEPARATOR = /(?:^|\n)"?#!pk-[a-z]+"?([;,])/;
+const APP_HEADER_SEPARATOR = /(?:^|\n)"?#!pk-[a-z]+"?([;,\t])/;
 const QUOTED_CELL = /(^|[;,])(?:"[^"]*")+(?=[;,]|$)/gm;
 
 /** The number that most rows give, and the share of rows that give it. */
@@ -46,8 +46,10 @@ const fitOf = (text: string, separator: string): number => {
 export const detectSeparator = (text: string): string => {
   const start = text.slice(0, SAMPLE_CHARACTERS);
   const named = APP_HEADER_SEPARATOR.exec(start)?.[1];
-  if (named) return named;
-  const hasTabs = sampleRecords(start.replace(QUOTED_CELL, "$1x"), "\t").some(
+  if (named && named !== "\t") return named;
+  // A tab in a CSV's quoted cell separates nothing, but an export is no CSV.
+  const bare = named ? start : start.replace(QUOTED_CELL, "$1x");
+  const hasTabs = sampleRecords(bare, "\t").some(
     ({ cells }) => cells.length > 1,
   );
   if (hasTabs) return "\t";
