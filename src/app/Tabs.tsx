@@ -3,7 +3,7 @@ import {
   createBottomTabNavigator,
 } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
-import { Pressable } from "react-native";
+import { Pressable, type ViewStyle } from "react-native";
 import { BottomNavigation, Icon, Text } from "react-native-paper";
 import { useTabStyles } from "@/app/useTabStyles";
 import { useLook } from "@/context/LookProvider";
@@ -66,7 +66,7 @@ const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
           role="tab"
           aria-label={t(tabOf(route).title)}
           aria-selected={state.routes[state.index] === route}
-          style={style}
+          style={style as ViewStyle}
           onPress={onPress}
         >
           {children}

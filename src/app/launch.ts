@@ -14,6 +14,7 @@ import {
 import { removeEventsWithRecords } from "@/utils/services/section/calendarLink";
 import { readSettings, useSettings } from "@/utils/services/settings";
 import { database } from "@/utils/services/storage/database";
+import { t } from "@/utils/translates/i18n";
 import { device } from "@/utils/services/storage/device";
 
 const updateReminders = (isRenewal: boolean) => {

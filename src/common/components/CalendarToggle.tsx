@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
 import { SwitchRow } from "@/common/components/SwitchRow";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import { calendar } from "@/utils/services/calendar";
 import { requestCalendarAccess } from "@/utils/services/section/calendarLink";
 
 type CalendarToggleProps = { isOn: boolean; onChange: (isOn: boolean) => void };

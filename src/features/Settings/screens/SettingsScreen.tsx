@@ -20,6 +20,7 @@ import {
   type RestoreOffer,
 } from "@/features/Settings/services/restore";
 import { localDayAndTime } from "@/utils/functions/dates";
+import { calendar } from "@/utils/services/calendar";
 import { reportFailure, showToast } from "@/utils/services/feedback";
 import { files } from "@/utils/services/files";
 import { changeSettings, useSettings } from "@/utils/services/settings";

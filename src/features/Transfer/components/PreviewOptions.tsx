@@ -1,13 +1,20 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Text } from "react-native-paper";
 import { useStore } from "zustand";
 import { ActionButton } from "@/common/components/ActionButton";
+import { CategoryField } from "@/common/components/CategoryField";
+import { Pills } from "@/common/components/Pills";
+import { SwitchRow } from "@/common/components/SwitchRow";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
 import type { ImportSession } from "@/features/Transfer/services/importStore";
+import { verdictsFor } from "@/features/Transfer/services/previewRows";
 import type { CategoryCount } from "@/utils/functions/categories";
 import type { StoredRecord } from "@/utils/functions/records/types";
-import { cleanAndTrim } from "@/utils/functions/text";
+import { abridge, cleanAndTrim } from "@/utils/functions/text";
 import type { ImportPlan } from "@/utils/functions/textFile/plan";
+import { describeProblem } from "@/utils/translates/i18n";
 
 export type PreviewProps<Item extends StoredRecord> = {
   session: ImportSession<Item>;
