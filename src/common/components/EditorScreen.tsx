@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ActionButton, IconAction } from "@/common/components/ActionButton";
 import { ScreenFrame } from "@/common/components/ScreenFrame";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import { hideToast } from "@/utils/services/feedback";
 
 type EditorScreenProps = {
   title: string;
@@ -29,6 +30,8 @@ export const EditorScreen = ({
   const base = useBaseStyles();
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
+  // A toast from the list would cover the end of the form.
+  useEffect(hideToast, []);
   const homeBar = { paddingBottom: bottom + 16 };
   return (
     <ScreenFrame>

@@ -1,10 +1,9 @@
-import type { RefObject } from "react";
 import {
   FlashList,
   type FlashListRef,
   type ListRenderItem,
 } from "@shopify/flash-list";
-import { type ReactNode, useEffect, useRef } from "react";
+import { type ReactNode, type RefObject, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 import { ActivityIndicator, Text } from "react-native-paper";
@@ -13,6 +12,7 @@ import { ScreenFrame } from "@/common/components/ScreenFrame";
 import { Toolbar, type ToolbarProps } from "@/common/components/Toolbar";
 import type { RecordList } from "@/common/hooks/useRecordList";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import { KEEP_NO_POSITION } from "@/utils/constants/lists";
 import type { StoredRecord } from "@/utils/functions/records/types";
 
 type ListScreenProps<Item extends StoredRecord, Row> = Pick<
@@ -31,7 +31,6 @@ type ListScreenProps<Item extends StoredRecord, Row> = Pick<
   noMatchAction?: ReactNode;
 };
 
-const KEEP_NO_POSITION = { disabled: true };
 const keyOfRow = (row: StoredRecord | string) =>
   typeof row === "string" ? row : row.id;
 const typeOfRow = (row: unknown) => typeof row;

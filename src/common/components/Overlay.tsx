@@ -1,5 +1,4 @@
-import { useId } from "react";
-import { type ReactNode, useEffect, useRef } from "react";
+import { type ReactNode, useEffect, useId, useRef } from "react";
 import { Pressable, View } from "react-native";
 import { Portal } from "react-native-paper";
 import { create } from "zustand";

@@ -1,13 +1,15 @@
-import type { DefaultValues } from "react-hook-form";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
-import { type FieldValues, useForm } from "react-hook-form";
+import { type DefaultValues, type FieldValues, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { StoredRecord } from "@/utils/functions/records/types";
 import { ask } from "@/utils/services/feedback";
 import { warnBeforeClosing } from "@/utils/services/page";
 import { findRecord } from "@/utils/services/section/actions";
 import type { Section } from "@/utils/services/section/createSection";
+
+/** Makes a value that a picker or toggle sets count as an edit. */
+export const AS_TYPED = { shouldDirty: true, shouldValidate: true };
 
 /** A form that saves once at a time and asks before unsaved text is left. */
 export const useEditor = <Form extends FieldValues>(

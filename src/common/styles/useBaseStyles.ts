@@ -22,6 +22,7 @@ export const useBaseStyles = defineSheet(({ colors, isNarrow }) =>
       flexWrap: "wrap",
       alignItems: "center",
       columnGap: 8,
+      rowGap: 2,
     },
     actions: {
       flexDirection: "row",

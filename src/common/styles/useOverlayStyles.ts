@@ -60,6 +60,6 @@ export const useOverlayStyles = defineSheet(({ colors }) =>
       borderColor: colors.primary,
       backgroundColor: colors.surface,
     },
-    toastText: { flexGrow: 1, flexShrink: 1, paddingVertical: 12 },
+    toastText: { flexGrow: 1, flexBasis: 150, paddingVertical: 12 },
   }),
 );

@@ -34,8 +34,6 @@ export const english = {
   list: {
     loading: "Loading",
     noMatch: "Nothing matches. Try fewer letters.",
-    matches_one: "{{count}} match",
-    matches_other: "{{count}} matches",
     deleted: "Deleted",
   },
   editor: {
@@ -167,8 +165,6 @@ export const english = {
       "{{added}} new, {{overwritten}} will overwrite, {{invalid}} invalid lines.",
     details: "{{unchanged}} unchanged, {{repeated}} repeated.",
     newCategories: "New categories: {{names}}",
-    files: "{{total}} files",
-    ownCategory: "The file’s own",
     categoryHint: "Leave empty to keep the file’s own categories.",
     documentCategoryHint: "Leave empty for “General”.",
     hasHeader: "First row names the columns",
@@ -186,7 +182,6 @@ export const english = {
       "{{count}} note is like one of yours, and this device did not export the file. Overwrite yours, or keep both?",
     notOurExport_other:
       "{{count}} notes are like yours, and this device did not export the file. Overwrite yours, or keep both?",
-    undecided: "Still to choose: {{total}}",
     forAll: "For all",
     all: {
       file: "Use the file’s for all",

@@ -36,8 +36,6 @@ export const spanish: Translation = {
   list: {
     loading: "Cargando",
     noMatch: "No hay resultados. Prueba con menos letras.",
-    matches_one: "{{count}} resultado",
-    matches_other: "{{count}} resultados",
     deleted: "Se eliminó",
   },
   editor: {
@@ -173,8 +171,6 @@ export const spanish: Translation = {
       "Nuevas: {{added}}. Se sobrescribirán: {{overwritten}}. Líneas no válidas: {{invalid}}.",
     details: "Sin cambios: {{unchanged}}. Repetidas: {{repeated}}.",
     newCategories: "Categorías nuevas: {{names}}",
-    files: "{{total}} archivos",
-    ownCategory: "Las del archivo",
     categoryHint: "Déjalo vacío para usar las categorías del archivo.",
     documentCategoryHint: "Déjalo vacío para usar «General».",
     hasHeader: "La primera fila nombra las columnas",
@@ -192,7 +188,6 @@ export const spanish: Translation = {
       "{{count}} nota se parece a una tuya, y el archivo no salió de este dispositivo. ¿Sobrescribir la tuya o conservar ambas?",
     notOurExport_other:
       "{{count}} notas se parecen a las tuyas, y el archivo no salió de este dispositivo. ¿Sobrescribir las tuyas o conservar ambas?",
-    undecided: "Faltan por elegir: {{total}}",
     forAll: "Para todas",
     all: {
       file: "Siempre la del archivo",
@@ -272,7 +267,7 @@ export const spanish: Translation = {
       "Se añadirían: {{added}}. Se sustituirían por una versión más nueva: {{replaced}}.",
     replace: "Reemplazar",
     replaceDetail: "Antes se elimina todo lo que hay ahora en la app.",
-    typeWord: "Escribe {{word}} para confirmar",
+    typeWord: "Escribe {{word}}",
     done: "Copia restaurada",
   },
   storage: {

@@ -105,7 +105,7 @@ export const EntryEditor = ({
         check={entryChecks.value}
         hint={t("dictionary.tagHint")}
       />
-      <View style={base.actions}>
+      <View style={base.wrap}>
         {parseTags(value).map((tag) => (
           <Text key={tag} style={base.badge}>
             {["#", tag]}

@@ -4,7 +4,7 @@ import { CalendarToggle } from "@/common/components/CalendarToggle";
 import { EditorScreen } from "@/common/components/EditorScreen";
 import { FormField } from "@/common/components/FormField";
 import { WhenField } from "@/common/components/WhenField";
-import { useEditor, useOpened } from "@/common/hooks/useEditor";
+import { AS_TYPED, useEditor, useOpened } from "@/common/hooks/useEditor";
 import { memoryChecks } from "@/features/Memories/services/memory";
 import {
   memories,
@@ -14,8 +14,6 @@ import {
 import type { ScreenProps } from "@/utils/constants/routes";
 import { localDay } from "@/utils/functions/dates";
 import { deleteRecord } from "@/utils/services/section/actions";
-
-const AS_TYPED = { shouldDirty: true, shouldValidate: true };
 
 export const MemoryEditor = ({
   route: { params },

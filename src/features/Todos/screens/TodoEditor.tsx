@@ -7,7 +7,7 @@ import { FormField } from "@/common/components/FormField";
 import { Pills } from "@/common/components/Pills";
 import { ReminderWarning } from "@/common/components/ReminderWarning";
 import { WhenField } from "@/common/components/WhenField";
-import { useEditor, useOpened } from "@/common/hooks/useEditor";
+import { AS_TYPED, useEditor, useOpened } from "@/common/hooks/useEditor";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
 import {
   saveTodo,
@@ -19,7 +19,6 @@ import type { ScreenProps } from "@/utils/constants/routes";
 import { localDay, localTime } from "@/utils/functions/dates";
 import { deleteRecord } from "@/utils/services/section/actions";
 
-const AS_TYPED = { shouldDirty: true, shouldValidate: true };
 const HOUR_MS = 3_600_000;
 
 export const TodoEditor = ({

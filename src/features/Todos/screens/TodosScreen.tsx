@@ -44,9 +44,7 @@ export const TodosScreen = () => {
   );
   const renderRow: ListRenderItem<Todo | TodoGroup> = ({ item }) =>
     typeof item === "string" ? (
-      <Text role="heading" style={[base.listRow, base.heading]}>
-        {t(`todos.${item}`)}
-      </Text>
+      <Text style={[base.listRow, base.heading]}>{t(`todos.${item}`)}</Text>
     ) : (
       <TodoRow
         todo={item}

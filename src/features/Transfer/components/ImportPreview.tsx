@@ -16,13 +16,12 @@ import {
   toPreviewRows,
   verdictsFor,
 } from "@/features/Transfer/services/previewRows";
+import { KEEP_NO_POSITION } from "@/utils/constants/lists";
 import type { Problem } from "@/utils/functions/problem";
 import type { StoredRecord } from "@/utils/functions/records/types";
 import { verdictOn } from "@/utils/functions/textFile/decide";
 import type { Cells } from "@/utils/functions/textFile/types";
 import { describeProblem } from "@/utils/translates/i18n";
-
-const KEEP_NO_POSITION = { disabled: true };
 
 export const ImportPreview = <Item extends StoredRecord>(
   props: PreviewProps<Item>,

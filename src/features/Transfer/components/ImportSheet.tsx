@@ -28,7 +28,7 @@ export const ImportSheet = <Item extends StoredRecord>({
     useStore(session.store);
   const [isChoosingColumns, setIsChoosingColumns] = useState(false);
   useEffect(() => session.cancel, [session]);
-  useEffect(session.refresh, [session, records, activity]);
+  useEffect(() => session.refresh(), [session, records, activity]);
   const isDecided = useMemo(
     () => !!plan?.overwrites.every((one) => verdictOn(one, decisions)),
     [plan, decisions],

@@ -9,7 +9,10 @@ import { Pills } from "@/common/components/Pills";
 import { SwitchRow } from "@/common/components/SwitchRow";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
 import type { ImportSession } from "@/features/Transfer/services/importStore";
-import { verdictsFor } from "@/features/Transfer/services/previewRows";
+import {
+  unusedColumns,
+  verdictsFor,
+} from "@/features/Transfer/services/previewRows";
 import type { CategoryCount } from "@/utils/functions/categories";
 import type { StoredRecord } from "@/utils/functions/records/types";
 import { abridge, cleanAndTrim } from "@/utils/functions/text";
@@ -39,6 +42,10 @@ export const PreviewOptions = <Item extends StoredRecord>({
     () => plan.overwrites.filter(({ doubt }) => doubt),
     [plan],
   );
+  const unused = useMemo(
+    () => (reading?.tabular ? unusedColumns(reading.tabular) : []),
+    [reading],
+  );
   const doubt = doubtful[0]?.doubt;
   const problem = format.checkCategory?.(cleanAndTrim(typed));
   const handleCategory = (text: string) => {
@@ -65,6 +72,11 @@ export const PreviewOptions = <Item extends StoredRecord>({
           {t("import.newCategories", {
             names: abridge(plan.newCategories.join(", "), 300),
           })}
+        </Text>
+      )}
+      {unused.length > 0 && (
+        <Text style={base.muted}>
+          {t("import.unusedColumns", { numbers: unused.join(", ") })}
         </Text>
       )}
       {doubt && (

@@ -1,3 +1,4 @@
+import range from "lodash/range";
 import type { StoredRecord } from "@/utils/functions/records/types";
 import type { Verdict } from "@/utils/functions/textFile/decide";
 import type {
@@ -5,6 +6,8 @@ import type {
   Overwrite,
   PlannedLine,
 } from "@/utils/functions/textFile/plan";
+import type { Reading } from "@/utils/functions/textFile/read";
+import { filledWidth } from "@/utils/functions/textFile/rows";
 import type { InvalidLine } from "@/utils/functions/textFile/types";
 
 export type PreviewGroup =
@@ -42,3 +45,18 @@ export const toPreviewRows = <Item extends StoredRecord>(
 /** The answers that the preview offers for an overwrite. */
 export const verdictsFor = (format: { canKeepBoth?: boolean }): Verdict[] =>
   format.canKeepBoth ? ["file", "mine", "both"] : ["file", "mine"];
+
+const SAMPLE_ROWS = 2000;
+
+/** The file's columns, counted from 1, that hold text and are not imported. */
+export const unusedColumns = ({
+  table,
+  layout,
+}: NonNullable<Reading["tabular"]>): number[] => {
+  const widths = table.rows
+    .slice(0, SAMPLE_ROWS)
+    .map(({ cells }) => filledWidth(cells));
+  return range(Math.min(layout.width, Math.max(0, ...widths)))
+    .filter((index) => !layout.columns?.includes(index))
+    .map((index) => index + 1);
+};

@@ -130,7 +130,8 @@ export const createSection = <Item extends StoredRecord>(
     /** A change that `undoLastImport` can take back, also after a restart. */
     importRecords: (reviser: Reviser<Item>, pacing?: Pacing) =>
       revise(reviser, pacing, (receipt) => [
-        { shelf: history.lastImport, records: toReceiptLines(receipt) },
+        // An old undo record that cannot be read must not block new imports.
+        { ...forgetImport, records: toReceiptLines(receipt), isForced: true },
       ]),
 
     undoLastImport: () =>
