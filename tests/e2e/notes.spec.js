@@ -1,0 +1,61 @@
+const { expect, table, test } = require("./app");
+
+test.beforeEach(({ app }) => app.goTo("Notes"));
+
+test("editing the older note moves it to the top, and opening it does not", async ({
+  app,
+}) => {
+  await app.add({ Title: "Older", Body: "first" });
+  await app.add({ Title: "Newer", Body: "second" });
+  await app.row("Older").tap();
+  await app.tap("Back");
+  await app.expectKeys(["Newer", "Older"]);
+  await app.edit("Older", { Body: "edited" });
+  await app.expectKeys(["Older", "Newer"]);
+});
+
+test("an export edited outside updates its note and doubles none", async ({
+  app,
+}) => {
+  const body = '- milk\n\t"eggs"\n  C:\\new';
+  await app.add({ Title: "Shopping", Body: body });
+  await app.add({ Title: "Trip", Body: "pack" });
+  const { text } = await app.exportFile();
+  const edited =
+    text.replace("milk", "bread") + table(["Work", "Plan", "ship"]);
+
+  await app.preview(edited);
+  await app.expectSummary(1, 1, 0);
+  await app.confirm();
+  await app.expectText("Notes: 3");
+
+  await app.preview(edited);
+  await app.expectSummary(0, 0, 0);
+  await app.answer("Cancel");
+  await app.row("Shopping").tap();
+  await expect(app.field("Body")).toHaveValue(body.replace("milk", "bread"));
+});
+
+test("a friend's note of the same title can be kept beside mine", async ({
+  app,
+}) => {
+  await app.add({ Title: "Shopping", Body: "mine" });
+  await app.preview(table(["General", "Shopping", "theirs"]));
+  await app.expectSummary(0, 1, 0);
+  await expect(app.button("Confirm")).toBeDisabled();
+  await app.choose("Keep both for all");
+  await app.confirm();
+  await expect(app.row("Shopping")).toHaveCount(2);
+});
+
+test("text and Markdown files become one note each", async ({ app }) => {
+  await app.tap("Import");
+  await app.pick("Choose file", {
+    "Soup.md": "# Soup\n\nBoil the water.",
+    "Poem.txt": "Roses are red.",
+  });
+  await app.expectSummary(2, 0, 0);
+  await app.confirm();
+  await app.row("Soup").tap();
+  await expect(app.field("Body")).toHaveValue("# Soup\n\nBoil the water.");
+});
