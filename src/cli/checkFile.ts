@@ -43,7 +43,7 @@ const importFile = <Item extends StoredRecord>(
   if (!checked) {
     const order = format.columns.map(({ name }) => name).join(", ");
     throw new Error(
-      `The file has extra columns and does not name them. Say which are ${order} with --columns, counting from 1.`,
+      `The file's columns are not clear. Say which are ${order} with --columns, counting from 1.`,
     );
   }
   const { exports } = tabular?.table ?? {};
