@@ -1,0 +1,65 @@
+import { act, screen } from "@testing-library/react-native";
+import { system } from "../standIns/notifications";
+import { fill, launch, restart, tap, wait } from "./app";
+
+const timeToday = (minutes, seconds = 0) =>
+  new Date(2027, 2, 1, 9, minutes, seconds).getTime();
+const waitUntil = (time) => wait(time - Date.now());
+
+const draftTodo = async (time) => {
+  await launch();
+  await tap("To-do", "tab");
+  await tap("Add");
+  await fill({ Title: "Call Ana", Date: "2027-03-01", Time: time });
+  await tap("10 min before", "radio");
+};
+
+const addTodo = async (time) => {
+  await draftTodo(time);
+  await tap("Save");
+  expect(screen.getByText("Open: 1 · Total: 1")).toBeVisible();
+};
+
+test("due in 15 minutes, a 10-minute reminder arrives after 5", async () => {
+  await addTodo("09:15");
+  await waitUntil(timeToday(4, 59));
+  expect(system.deliver()).toEqual([]);
+  await waitUntil(timeToday(5));
+  expect(system.deliver()).toEqual(["Call Ana"]);
+});
+
+test("due in 5 minutes, it is saved with a toast and no reminder", async () => {
+  await addTodo("09:05");
+  expect(screen.getByText("Reminder time has passed.")).toBeVisible();
+  expect(system.alarms.size).toBe(0);
+});
+
+test("an edit moves the reminder, and ticking the to-do cancels it", async () => {
+  await addTodo("09:15");
+  await tap(/^Call Ana/);
+  await fill({ Time: "09:45" });
+  await tap("Save");
+  expect(
+    [...system.alarms.values()].map(({ trigger }) => trigger.date.getTime()),
+  ).toEqual([timeToday(35)]);
+  await tap("Done: Call Ana", "checkbox");
+  expect(system.alarms.size).toBe(0);
+});
+
+test("a restart sets a lost alarm again, and tapping it opens the to-do", async () => {
+  await addTodo("09:15");
+  system.alarms.clear();
+  await restart();
+  const [id] = system.alarms.keys();
+  await act(async () => system.tap(id));
+  expect(await screen.findByDisplayValue("Call Ana")).toBeOnTheScreen();
+});
+
+test("without permission the editor warns, and the to-do is still saved", async () => {
+  system.userAllows = false;
+  await draftTodo("09:15");
+  expect(screen.getByText(/^Notifications are off/)).toBeVisible();
+  await tap("Save");
+  expect(screen.getByText("Open: 1 · Total: 1")).toBeVisible();
+  expect(system.alarms.size).toBe(0);
+});
