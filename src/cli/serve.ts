@@ -32,7 +32,8 @@ if (options.help) {
 } else if (!Number.isInteger(port) || port < 1 || port > 65_535) {
   fail("--port takes a number from 1 to 65535.");
 } else {
-  createServer(sirv(join(__dirname, "..", "dist"), { etag: true, maxAge: 0 }))
+  // `dev` looks files up on each request, so an upgrade does not crash it.
+  createServer(sirv(join(__dirname, "..", "dist"), { etag: true, dev: true }))
     .on("error", (error: NodeJS.ErrnoException) =>
       fail(
         error.code === "EADDRINUSE"
