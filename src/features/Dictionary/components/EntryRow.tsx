@@ -5,7 +5,7 @@ import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
-import { MatchText } from "@/common/components/MatchText";
+import { RecordCard } from "@/common/components/RecordCard";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
 import type { DictEntry } from "@/features/Dictionary/services/entry";
 import { dictionary } from "@/features/Dictionary/services/store";
@@ -48,21 +48,12 @@ export const EntryRow = ({ entry, needle, onOpen }: EntryRowProps) => {
         onSwipeableWillClose={() => setIsRevealed(false)}
         onSwipeableClose={() => (isSwiped.current = false)}
       >
-        <TouchableRipple
-          borderless
-          role="button"
-          style={base.card}
+        <RecordCard
+          title={entry.key}
+          detail={entry.value}
+          needle={needle}
           onPress={() => !isSwiped.current && onOpen(entry.id)}
-        >
-          <View>
-            <MatchText text={entry.key} needle={needle} style={base.heading} />
-            <MatchText
-              text={entry.value || " "}
-              needle={needle}
-              style={base.muted}
-            />
-          </View>
-        </TouchableRipple>
+        />
       </Swipeable>
       {isRevealed && (
         <TouchableRipple

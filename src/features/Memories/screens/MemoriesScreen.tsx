@@ -1,9 +1,8 @@
 import type { ListRenderItem } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { TouchableRipple } from "react-native-paper";
 import { ListScreen } from "@/common/components/ListScreen";
-import { MatchText } from "@/common/components/MatchText";
+import { RecordCard } from "@/common/components/RecordCard";
 import { useOpen } from "@/common/hooks/useOpen";
 import { useRecordList } from "@/common/hooks/useRecordList";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
@@ -19,21 +18,12 @@ export const MemoriesScreen = () => {
   const transfer = useTransferSheets(list);
   const renderRow: ListRenderItem<Memory> = ({ item }) => (
     <View role="listitem" style={base.listRow}>
-      <TouchableRipple
-        borderless
-        role="button"
-        style={base.card}
+      <RecordCard
+        title={item.date}
+        detail={item.text}
+        needle={list.needle}
         onPress={() => open("MemoryEditor", { id: item.id })}
-      >
-        <View>
-          <MatchText
-            text={item.date}
-            needle={list.needle}
-            style={base.heading}
-          />
-          <MatchText text={item.text} needle={list.needle} style={base.muted} />
-        </View>
-      </TouchableRipple>
+      />
     </View>
   );
   return (
