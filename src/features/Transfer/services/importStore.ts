@@ -53,6 +53,8 @@ export const createImportSession = <Item extends StoredRecord>(
   const store = createStore<ImportState<Item>>(() => START);
   const { getState: get, setState: set } = store;
   let running = new AbortController();
+  /** The options that the stored reading was made with. */
+  let readWith: ReadOptions | undefined;
 
   /** Starts new work in place of any that is still under way. */
   const begin = (activity: ImportState<Item>["activity"]) => {
@@ -70,10 +72,11 @@ export const createImportSession = <Item extends StoredRecord>(
     const pacing = begin("reading");
     try {
       const sources = read ? await read() : get().sources;
+      const { options } = get();
       const reading =
-        (!read && get().reading) ||
+        (options === readWith && get().reading) ||
         (await runPaced(
-          stage(0, 0.6, readSources(sources, format, get().options)),
+          stage(0, 0.6, readSources(sources, format, options)),
           pacing,
         ));
       const { pastExports } = await section.readHistory();
@@ -87,6 +90,7 @@ export const createImportSession = <Item extends StoredRecord>(
         });
       const plan = work && (await runPaced(stage(0.6, 1, work), pacing));
       if (pacing.signal.aborted) return;
+      readWith = options;
       set({ sources, reading, plan, activity: undefined });
     } catch (error) {
       if (error instanceof Cancelled || pacing.signal.aborted) return;
@@ -116,7 +120,7 @@ export const createImportSession = <Item extends StoredRecord>(
 
     setOptions: (options: ReadOptions) => {
       set({ options: { ...get().options, ...options }, decisions: {} });
-      return preview(async () => get().sources);
+      return preview();
     },
 
     setTargetCategory: (targetCategory: string) => {
