@@ -1,3 +1,5 @@
+import fc from "fast-check";
+import { fold } from "@/utils/functions/search/fold";
 import { search, toNeedle } from "@/utils/functions/search/search";
 import { buildIndex } from "@/utils/functions/search/searchIndex";
 import { finish } from "@/utils/functions/work";
@@ -37,4 +39,26 @@ test("an index that reuses its blocks follows an edit", () => {
   expect(find(dictionary, records, "fresh", index)).toMatchObject([
     { key: "word2500" },
   ]);
+});
+
+test("a search finds what reading every entry finds, best keys first", () => {
+  const anyText = (maxLength) =>
+    fc.string({ unit: fc.constantFrom(..."aAäbßя"), minLength: 1, maxLength });
+  const rows = fc.sample(fc.tuple(anyText(6), anyText(30)), {
+    seed: 1,
+    numRuns: 4000,
+  });
+  const entries = recordsOf(dictionary, rows);
+  const index = finish(buildIndex(entries, dictionary.rules));
+  expect(index.length).toBeGreaterThan(1);
+  const property = fc.property(anyText(4).map(toNeedle), (needle) => {
+    const rank = ({ key }) =>
+      Number(fold(key) !== needle) + Number(!fold(key).startsWith(needle));
+    const expected = entries
+      .filter(({ key, value }) => fold(`${key}\n${value}`).includes(needle))
+      .sort((a, b) => rank(a) - rank(b));
+    const found = search(index, needle, dictionary.rules);
+    expect(found.map(({ id }) => id)).toEqual(expected.map(({ id }) => id));
+  });
+  fc.assert(property, { seed: 1, numRuns: 30 });
 });

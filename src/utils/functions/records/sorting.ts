@@ -3,12 +3,13 @@ import type {
   RecordRules,
   StoredRecord,
 } from "@/utils/functions/records/types";
-import { foldAll } from "@/utils/functions/search/fold";
-import { each, stage, type Work } from "@/utils/functions/work";
+import { FIELD_END, foldAll } from "@/utils/functions/search/fold";
+import { compareCodeUnits } from "@/utils/functions/text";
+import { each, mapEach, stage, type Work } from "@/utils/functions/work";
 
 type Compare<Item> = (a: Item, b: Item) => number;
 
-const RUN_SIZE = 1024;
+const RUN_SIZE = 4096;
 const MERGES_PER_STEP = 256;
 
 /** The first index from `from` on whose item sorts after `pivot`. */
@@ -111,19 +112,17 @@ function* sortRoughly<Item>(
   items: readonly Item[],
   keyOf: (item: Item) => string,
 ): Work<Item[]> {
-  type Keyed = { key: string; item: Item };
-  const byKey: Compare<Keyed> = (a, b) =>
-    a.key < b.key ? -1 : a.key === b.key ? 0 : 1;
-  const runs: Keyed[][] = [];
-  for (const group of chunk(items, RUN_SIZE)) {
-    const keys = foldAll(group.map(keyOf));
-    runs.push(
-      group.map((item, at) => ({ key: keys[at] ?? "", item })).sort(byKey),
-    );
-    yield (runs.length * RUN_SIZE) / items.length / 2;
+  // As texts that end in their index, which `sort` orders without a callback.
+  const runs: string[][] = [];
+  for (let from = 0; from < items.length; from += RUN_SIZE) {
+    const keys = foldAll(items.slice(from, from + RUN_SIZE).map(keyOf));
+    runs.push(keys.map((key, at) => key + FIELD_END + (from + at)).sort());
+    yield from / items.length / 2;
   }
-  const sorted = yield* stage(0.5, 1, mergeRuns(runs, byKey));
-  return sorted.map(({ item }) => item);
+  const sorted = yield* stage(0.5, 1, mergeRuns(runs, compareCodeUnits));
+  const toItem = (text: string) =>
+    items[Number(text.slice(text.indexOf(FIELD_END) + 1))] as Item;
+  return yield* stage(1, 1, mapEach(sorted, toItem));
 }
 
 /** Puts records into their section's list order. */

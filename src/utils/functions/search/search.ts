@@ -9,42 +9,51 @@ import type {
 } from "@/utils/functions/search/searchIndex";
 import { cleanAndTrim } from "@/utils/functions/text";
 
-type Groups<Item> = { exact: Item[]; starting: Item[]; rest: Item[] };
+/** The records whose first field is the needle, and those where it starts so. */
+type Leaders<Item> = { exact: Item[]; starting: Item[] };
 
 /** What is looked for when the user types `query`. */
 export const toNeedle = (query: string): string =>
   fold(cleanAndTrim(query)).trim();
 
-/** Adds each record that holds the needle to its group, in list order. */
+/** A block's records that hold the needle, less those that join `leaders`. */
 const scan = <Item>(
   { text, starts }: Haystack,
   items: readonly Item[],
   needle: string,
-  { exact, starting, rest }: Groups<Item>,
-) => {
+  leaders: Leaders<Item> | undefined,
+): Item[] => {
+  let at = text.indexOf(needle);
+  if (at < 0) return [];
+  // Written over, since in Hermes a `push` costs as much as the `indexOf`.
+  const found = items.slice();
+  let count = 0;
   let index = 0;
   let end = starts[1] as number;
-  for (let at = text.indexOf(needle); at >= 0; at = text.indexOf(needle, end)) {
+  for (; at >= 0; at = text.indexOf(needle, end)) {
     while (at >= end) end = starts[++index + 1] as number;
     const item = items[index] as Item;
-    if (at !== starts[index]) rest.push(item);
-    else if (text[at + needle.length] === FIELD_END) exact.push(item);
-    else starting.push(item);
+    if (at !== starts[index] || !leaders) found[count++] = item;
+    else if (text[at + needle.length] === FIELD_END) leaders.exact.push(item);
+    else leaders.starting.push(item);
   }
+  found.length = count;
+  return found;
 };
 
-const findInListOrder = <Item>(
+const find = <Item>(
   index: SearchIndex<Item>,
   part: "fields" | "tags",
   needle: string,
+  isRanked = false,
 ): Item[] => {
-  const found: Item[] = [];
-  const groups = { exact: found, starting: found, rest: found };
-  index.forEach((block) => {
-    const haystack = block[part];
-    if (haystack) scan(haystack, block.items, needle, groups);
-  });
-  return found;
+  const leaders: Leaders<Item> = { exact: [], starting: [] };
+  const rest = index.map(({ [part]: haystack, items }) =>
+    haystack
+      ? scan(haystack, items, needle, isRanked ? leaders : undefined)
+      : [],
+  );
+  return leaders.exact.concat(leaders.starting, ...rest);
 };
 
 /**
@@ -57,13 +66,8 @@ export const search = <Item extends StoredRecord>(
   rules: RecordRules<Item>,
 ): Item[] => {
   if (rules.tagsOf && needle.startsWith("#")) {
-    const withWholeTag = findInListOrder(index, "tags", `${needle} `);
-    return withWholeTag.length > 0
-      ? withWholeTag
-      : findInListOrder(index, "tags", needle);
+    const withWholeTag = find(index, "tags", `${needle} `);
+    return withWholeTag.length > 0 ? withWholeTag : find(index, "tags", needle);
   }
-  if (!rules.keyOf) return findInListOrder(index, "fields", needle);
-  const groups: Groups<Item> = { exact: [], starting: [], rest: [] };
-  index.forEach(({ fields, items }) => scan(fields, items, needle, groups));
-  return groups.exact.concat(groups.starting, groups.rest);
+  return find(index, "fields", needle, !!rules.keyOf);
 };
