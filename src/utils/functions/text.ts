@@ -1,7 +1,9 @@
 import type { FieldName, Problem } from "@/utils/functions/problem";
 
-// Text below U+0300 is in NFC already, and `normalize` is a native call.
-const MAY_NEED_CLEANING = /[\0\r\u0300-\uffff]/;
+// `normalize` is a native call, and never changes a text made only of these:
+// Latin, Greek, Cyrillic, Hebrew and Arabic letters, kana, Han and Hangul.
+const MAY_NEED_CLEANING =
+  /[^\x01-\x0c\x0e-\u02ff\u0388-\u0482\u05d0-\u05f4\u0620-\u064a\u2010-\u2027\u3001-\u3029\u3041-\u3096\u30a0-\u30ff\u4e00-\u9fff\uac00-\ud7a3]/;
 // A file that holds one of these would be refused as damaged when re-imported.
 const PAIR_OR_DAMAGE =
   /[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff\ufffd]/g;
