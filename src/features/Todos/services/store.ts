@@ -76,6 +76,13 @@ export const todoReminders = (records: readonly Todo[]): Reminder[] =>
   records.flatMap((todo) => {
     const reminder = reminderOf(todo);
     if (!reminder) return [];
-    const body = t("reminders.dueAt", { due: localDayAndTime(todo.due) });
-    return { ...reminder, title: todo.title, body };
+    return {
+      id: reminder.id,
+      at: reminder.at,
+      title: todo.title,
+      // Of thousands, only the few that are scheduled need their text.
+      get body() {
+        return t("reminders.dueAt", { due: localDayAndTime(todo.due) });
+      },
+    };
   });
