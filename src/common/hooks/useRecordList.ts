@@ -1,16 +1,12 @@
 import debounce from "lodash/debounce";
-import { useEffect, useMemo, useRef, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
+import { useSearchIndex } from "@/common/hooks/useSearchIndex";
 import {
   type Categorised,
   countCategories,
 } from "@/utils/functions/categories";
 import type { StoredRecord } from "@/utils/functions/records/types";
 import { search, toNeedle } from "@/utils/functions/search/search";
-import {
-  buildIndex,
-  type SearchIndex,
-} from "@/utils/functions/search/searchIndex";
-import { Cancelled, runPaced } from "@/utils/services/pacing";
 import type { Section } from "@/utils/services/section/createSection";
 
 const SEARCH_DELAY_MS = 150;
@@ -34,28 +30,13 @@ export const useRecordList = <Item extends StoredRecord>(
   const { records, status } = section.useStore();
   const [query, setQuery] = useState("");
   const [chosenCategory, setCategory] = useState<string>();
-  const [index, setIndex] = useState<SearchIndex<Item>>([]);
-  const lastIndex = useRef(index);
   const searchSoon = useMemo(() => debounce(setQuery, SEARCH_DELAY_MS), []);
   useEffect(() => () => searchSoon.cancel(), [searchSoon]);
-
-  // Folded after the rows are drawn, and then only where they changed.
-  useEffect(() => {
-    const stop = new AbortController();
-    runPaced(buildIndex(records, rules, lastIndex.current), {
-      signal: stop.signal,
-    }).then(
-      (built) => setIndex((lastIndex.current = built)),
-      (error: unknown) => {
-        if (!(error instanceof Cancelled)) throw error;
-      },
-    );
-    return () => stop.abort();
-  }, [records, rules]);
 
   const categories = useMemo(() => categoriesOf(records), [records]);
   const category = categories.find(({ name }) => name === chosenCategory)?.name;
   const needle = useMemo(() => toNeedle(query), [query]);
+  const index = useSearchIndex(records, rules, needle !== "");
   const found = useMemo(
     () => (needle ? search(index, needle, rules) : undefined),
     [index, needle, rules],

@@ -3,6 +3,8 @@ import type { Work } from "@/utils/functions/work";
 
 /** How long work may hold the thread before the screen gets its turn. */
 const SLICE_MS = 16;
+/** Drawing a progress bar after every slice would take as long as the work. */
+const REPORT_MS = 100;
 
 export type Pacing = {
   signal?: AbortSignal;
@@ -18,12 +20,17 @@ export const runPaced = async <Result>(
   { signal, onProgress }: Pacing = {},
 ): Promise<Result> => {
   let sliceStart = performance.now();
+  let reportedAt = sliceStart;
   for (;;) {
     if (signal?.aborted) throw new Cancelled();
     const step = work.next();
     if (step.done) return step.value;
-    if (performance.now() - sliceStart < SLICE_MS) continue;
-    onProgress?.(step.value);
+    const now = performance.now();
+    if (now - sliceStart < SLICE_MS) continue;
+    if (now - reportedAt >= REPORT_MS) {
+      reportedAt = now;
+      onProgress?.(step.value);
+    }
     await nextTask();
     sliceStart = performance.now();
   }

@@ -22,10 +22,12 @@ export const ImportSheet = <Item extends StoredRecord>({
   onClose,
 }: ImportSheetProps<Item>) => {
   const { t } = useTranslation();
-  const { section, records } = list;
+  const { section, records, categories } = list;
   const [session] = useState(() => createImportSession(section));
-  const { reading, plan, decisions, activity, progress, targetCategory } =
-    useStore(session.store);
+  const { reading, plan, decisions, activity, targetCategory } = useStore(
+    session.store,
+  );
+  const progress = useStore(session.progress);
   const [isChoosingColumns, setIsChoosingColumns] = useState(false);
   useEffect(() => session.cancel, [session]);
   useEffect(() => session.refresh(), [session, records, activity]);
@@ -39,6 +41,18 @@ export const ImportSheet = <Item extends StoredRecord>({
     setIsChoosingColumns(false);
     void session.setOptions({ columns });
   };
+  const preview = useMemo(
+    () =>
+      plan && (
+        <ImportPreview
+          session={session}
+          plan={plan}
+          categories={categories}
+          onChooseColumns={() => setIsChoosingColumns(true)}
+        />
+      ),
+    [session, plan, categories],
+  );
   return (
     <Sheet
       title={t("import.title", {
@@ -66,21 +80,15 @@ export const ImportSheet = <Item extends StoredRecord>({
           {...tabular}
           onChoose={handleColumns}
         />
-      ) : plan ? (
-        <ImportPreview
-          session={session}
-          plan={plan}
-          categories={list.categories}
-          onChooseColumns={() => setIsChoosingColumns(true)}
-        />
       ) : (
-        !activity && (
+        (preview ??
+        (!activity && (
           <SourceChooser
             section={section}
             session={session}
             onUndone={onClose}
           />
-        )
+        )))
       )}
     </Sheet>
   );

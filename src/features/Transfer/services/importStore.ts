@@ -26,7 +26,6 @@ export type ImportState<Item> = {
   decisions: Decisions;
   problem: Problem | undefined;
   activity: "reading" | "saving" | undefined;
-  progress: number;
 };
 
 export type ImportSession<Item extends StoredRecord> = ReturnType<
@@ -42,7 +41,6 @@ const START = {
   decisions: {},
   problem: undefined,
   activity: undefined,
-  progress: 0,
 };
 
 /** One run of the Import sheet, from picking a file to saving it. */
@@ -51,6 +49,8 @@ export const createImportSession = <Item extends StoredRecord>(
 ) => {
   const { format } = section;
   const store = createStore<ImportState<Item>>(() => START);
+  // Apart from the state, so that the preview is not redrawn as the bar moves.
+  const progress = createStore(() => 0);
   const { getState: get, setState: set } = store;
   let running = new AbortController();
   /** The options that the stored reading was made with. */
@@ -60,10 +60,11 @@ export const createImportSession = <Item extends StoredRecord>(
   const begin = (activity: ImportState<Item>["activity"]) => {
     running.abort();
     running = new AbortController();
-    set({ activity, progress: 0, problem: undefined });
+    set({ activity, problem: undefined });
+    progress.setState(0);
     return {
       signal: running.signal,
-      onProgress: (progress: number) => set({ progress }),
+      onProgress: (fraction: number) => progress.setState(fraction),
     } satisfies Pacing;
   };
 
@@ -105,6 +106,7 @@ export const createImportSession = <Item extends StoredRecord>(
 
   return {
     store,
+    progress,
     format,
 
     chooseFiles: async () => {
