@@ -1,18 +1,14 @@
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItem,
-} from "@shopify/flash-list";
+import type { FlashListRef, ListRenderItem } from "@shopify/flash-list";
 import { type ReactNode, type RefObject, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 import { ActivityIndicator, Text } from "react-native-paper";
 import { CategoryChips } from "@/common/components/CategoryChips";
+import { LongList } from "@/common/components/LongList";
 import { ScreenFrame } from "@/common/components/ScreenFrame";
 import { Toolbar, type ToolbarProps } from "@/common/components/Toolbar";
 import type { RecordList } from "@/common/hooks/useRecordList";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
-import { KEEP_NO_POSITION } from "@/utils/constants/lists";
 import type { StoredRecord } from "@/utils/functions/records/types";
 
 type ListScreenProps<Item extends StoredRecord, Row> = Pick<
@@ -89,7 +85,7 @@ export const ListScreen = <
       )}
       {rows.length > 0 ? (
         <View role="list" style={base.fill}>
-          <FlashList
+          <LongList
             key={columns}
             ref={ref}
             data={rows}
@@ -97,8 +93,6 @@ export const ListScreen = <
             keyExtractor={keyOfRow}
             getItemType={typeOfRow}
             numColumns={columns}
-            maintainVisibleContentPosition={KEEP_NO_POSITION}
-            keyboardShouldPersistTaps="handled"
             keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
           />
         </View>

@@ -1,9 +1,10 @@
-import { FlashList, type ListRenderItem } from "@shopify/flash-list";
+import type { ListRenderItem } from "@shopify/flash-list";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { useStore } from "zustand";
+import { LongList } from "@/common/components/LongList";
 import { MatchText } from "@/common/components/MatchText";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
 import { OverwriteCard } from "@/features/Transfer/components/OverwriteCard";
@@ -16,7 +17,6 @@ import {
   toPreviewRows,
   verdictsFor,
 } from "@/features/Transfer/services/previewRows";
-import { KEEP_NO_POSITION } from "@/utils/constants/lists";
 import type { Problem } from "@/utils/functions/problem";
 import type { StoredRecord } from "@/utils/functions/records/types";
 import { verdictOn } from "@/utils/functions/textFile/decide";
@@ -72,13 +72,11 @@ export const ImportPreview = <Item extends StoredRecord>(
     );
   };
   return (
-    <FlashList
+    <LongList
       data={rows}
       extraData={decisions}
       renderItem={renderRow}
       ListHeaderComponent={<PreviewOptions {...props} />}
-      maintainVisibleContentPosition={KEEP_NO_POSITION}
-      keyboardShouldPersistTaps="handled"
     />
   );
 };
