@@ -6,7 +6,7 @@ import type { Device } from "@/utils/services/storage/types";
  * change has happened, and whoever finds it finishes the job.
  */
 const JOURNAL_KEY = "journal";
-const CALLS_AT_ONCE = 16;
+const CALLS_AT_ONCE = 64;
 
 export type Journal = Record<string, string>;
 
