@@ -1,16 +1,19 @@
 import chunk from "lodash/chunk";
+import range from "lodash/range";
 import type {
   RecordRules,
   StoredRecord,
 } from "@/utils/functions/records/types";
-import { FIELD_END, foldAll } from "@/utils/functions/search/fold";
-import { compareCodeUnits } from "@/utils/functions/text";
+import { foldAll } from "@/utils/functions/search/fold";
 import { each, mapEach, stage, type Work } from "@/utils/functions/work";
 
 type Compare<Item> = (a: Item, b: Item) => number;
 
-const RUN_SIZE = 4096;
+const RUN_SIZE = 8192;
+/** Sorts before any letter, so that a key stands before its longer forms. */
+const BEFORE_INDEX = "\x01";
 const MERGES_PER_STEP = 256;
+const SAMPLED_PAIRS = 64;
 
 /** The first index from `from` on whose item sorts after `pivot`. */
 const gallop = <Item>(
@@ -115,15 +118,29 @@ function* sortRoughly<Item>(
   // As texts that end in their index, which `sort` orders without a callback.
   const runs: string[][] = [];
   for (let from = 0; from < items.length; from += RUN_SIZE) {
-    const keys = foldAll(items.slice(from, from + RUN_SIZE).map(keyOf));
-    runs.push(keys.map((key, at) => key + FIELD_END + (from + at)).sort());
+    const texts = items
+      .slice(from, from + RUN_SIZE)
+      .map((item, at) => keyOf(item) + BEFORE_INDEX + (from + at));
+    runs.push(foldAll(texts).sort());
     yield from / items.length / 2;
   }
-  const sorted = yield* stage(0.5, 1, mergeRuns(runs, compareCodeUnits));
+  const merge = mergeRuns(runs, (a, b) => (a < b ? -1 : 1));
+  const sorted = yield* stage(0.5, 1, merge);
   const toItem = (text: string) =>
-    items[Number(text.slice(text.indexOf(FIELD_END) + 1))] as Item;
+    items[Number(text.slice(text.lastIndexOf(BEFORE_INDEX) + 1))] as Item;
   return yield* stage(1, 1, mapEach(sorted, toItem));
 }
+
+/** Whether neighbours from all over a list are in order, as a backup's are. */
+const looksSorted = <Item>(items: readonly Item[], compare: Compare<Item>) => {
+  const stride = Math.max(2, Math.floor(items.length / SAMPLED_PAIRS));
+  return range(0, items.length, stride)
+    .flatMap((at) => items.slice(at, at + 2))
+    .every(
+      (item, at, sample) =>
+        at === 0 || compare(sample[at - 1] as Item, item) <= 0,
+    );
+};
 
 /** Puts records into their section's list order. */
 export function* sortRecords<Item extends StoredRecord>(
@@ -131,7 +148,7 @@ export function* sortRecords<Item extends StoredRecord>(
   { keyOf, compare }: RecordRules<Item>,
 ): Work<Item[]> {
   const roughly =
-    keyOf && records.length > 1
+    keyOf && !looksSorted(records, compare)
       ? yield* stage(0, 0.5, sortRoughly(records, keyOf))
       : records;
   return yield* stage(0.5, 1, sortNearlySorted(roughly, compare));
