@@ -9,51 +9,55 @@ import type {
 } from "@/utils/functions/search/searchIndex";
 import { cleanAndTrim } from "@/utils/functions/text";
 
-/** The records whose first field is the needle, and those where it starts so. */
-type Leaders<Item> = { exact: Item[]; starting: Item[] };
-
 /** What is looked for when the user types `query`. */
 export const toNeedle = (query: string): string =>
   fold(cleanAndTrim(query)).trim();
 
-/** A block's records that hold the needle, less those that join `leaders`. */
+/** Writes the matches that do not join `leaders` to `rest`, and counts them. */
 const scan = <Item>(
   { text, starts }: Haystack,
   items: readonly Item[],
   needle: string,
-  leaders: Leaders<Item> | undefined,
-): Item[] => {
-  let at = text.indexOf(needle);
-  if (at < 0) return [];
-  // Written over, since in Hermes a `push` costs as much as the `indexOf`.
-  const found = items.slice();
+  rest: Item[],
+  leaders: { exact: Item[]; starting: Item[] } | undefined,
+): number => {
   let count = 0;
   let index = 0;
   let end = starts[1] as number;
-  for (; at >= 0; at = text.indexOf(needle, end)) {
+  for (let at = text.indexOf(needle); at >= 0; at = text.indexOf(needle, end)) {
     while (at >= end) end = starts[++index + 1] as number;
     const item = items[index] as Item;
-    if (at !== starts[index] || !leaders) found[count++] = item;
+    if (at !== starts[index] || !leaders) rest[count++] = item;
     else if (text[at + needle.length] === FIELD_END) leaders.exact.push(item);
     else leaders.starting.push(item);
   }
-  found.length = count;
-  return found;
+  return count;
 };
 
 const find = <Item>(
-  index: SearchIndex<Item>,
+  blocks: SearchIndex<Item>,
   part: "fields" | "tags",
   needle: string,
   isRanked = false,
 ): Item[] => {
-  const leaders: Leaders<Item> = { exact: [], starting: [] };
-  const rest = index.map(({ [part]: haystack, items }) =>
-    haystack
-      ? scan(haystack, items, needle, isRanked ? leaders : undefined)
-      : [],
-  );
-  return leaders.exact.concat(leaders.starting, ...rest);
+  const exact: Item[] = [];
+  const starting: Item[] = [];
+  // Written over for each block: in Hermes, growing one long array by `push`
+  // costs twice as much as the search itself.
+  const scratch: Item[] = [];
+  const rest = blocks.map((block) => {
+    const haystack = block[part];
+    if (!haystack) return [];
+    const count = scan(
+      haystack,
+      block.items,
+      needle,
+      scratch,
+      isRanked ? { exact, starting } : undefined,
+    );
+    return scratch.slice(0, count);
+  });
+  return exact.concat(starting, ...rest);
 };
 
 /**
