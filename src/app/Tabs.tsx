@@ -3,9 +3,10 @@ import {
   createBottomTabNavigator,
 } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
-import { Pressable, type ViewStyle } from "react-native";
+import { Pressable, useWindowDimensions, type ViewStyle } from "react-native";
 import { BottomNavigation, Icon, Text } from "react-native-paper";
 import { useTabStyles } from "@/app/useTabStyles";
+import { ScreenToast } from "@/common/components/ScreenToast";
 import { useLook } from "@/context/LookProvider";
 import { DictionaryScreen } from "@/features/Dictionary/screens/DictionaryScreen";
 import { MemoriesScreen } from "@/features/Memories/screens/MemoriesScreen";
@@ -29,6 +30,9 @@ const TABS = {
   Settings: { component: SettingsScreen, title: "settings.title", icon: "cog" },
 } as const;
 
+/** Only a zoomed page is narrower, and five labels do not fit in it. */
+const LABELLED_WIDTH = 300;
+
 const Tab = createBottomTabNavigator();
 const tabOf = (route: { name: string }) =>
   TABS[route.name as keyof typeof TABS];
@@ -37,8 +41,10 @@ const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
   const { t } = useTranslation();
   const styles = useTabStyles();
   const { colors } = useLook();
+  const { width } = useWindowDimensions();
   return (
     <BottomNavigation.Bar
+      labeled={width >= LABELLED_WIDTH}
       navigationState={state}
       safeAreaInsets={insets}
       style={styles.bar}
@@ -54,6 +60,7 @@ const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
       renderLabel={({ route }) => (
         <Text
           numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={1.2}
           style={styles.label}
         >
@@ -79,7 +86,12 @@ const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
 export const Tabs = () => (
   <Tab.Navigator
     screenOptions={{ headerShown: false }}
-    tabBar={(props) => <TabBar {...props} />}
+    tabBar={(props) => (
+      <>
+        <ScreenToast />
+        <TabBar {...props} />
+      </>
+    )}
   >
     {Object.entries(TABS).map(([name, { component }]) => (
       <Tab.Screen key={name} name={name} component={component} />

@@ -7,23 +7,23 @@ import {
   MD3LightTheme,
   PaperProvider,
 } from "react-native-paper";
+import { type Fit, fitOf } from "@/context/fit";
 import { FONT } from "@/utils/constants/fonts";
 import { type Palette, PALETTES } from "@/utils/constants/palette";
 
-export type Look = {
+/** What the theme, the window and the text size make of the screens. */
+export type Look = Fit & {
   colors: Palette;
   isDark: boolean;
-  isNarrow: boolean;
-  columns: number;
 };
 
 const LookContext = createContext<Look>({
   colors: PALETTES.light,
   isDark: false,
-  isNarrow: false,
-  columns: 2,
+  ...fitOf({ width: 390, height: 844, fontScale: 1 }),
 });
 
+/** The palette and the fit in force. */
 export const useLook = (): Look => useContext(LookContext);
 
 const toPaperTheme = ({ colors, isDark }: Look) => {
@@ -81,17 +81,19 @@ type LookProviderProps = { children: ReactNode };
 /** One palette and the viewport, for Paper and every style hook. */
 export const LookProvider = ({ children }: LookProviderProps) => {
   const isDark = useColorScheme() === "dark";
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < 360;
-  const columns = width > 1024 ? 4 : width > 768 ? 3 : 2;
+  const { isNarrow, isCramped, isShort, columns } = fitOf(
+    useWindowDimensions(),
+  );
   const look = useMemo(
     () => ({
       colors: PALETTES[isDark ? "dark" : "light"],
       isDark,
       isNarrow,
+      isCramped,
+      isShort,
       columns,
     }),
-    [isDark, isNarrow, columns],
+    [isDark, isNarrow, isCramped, isShort, columns],
   );
   const theme = useMemo(() => toPaperTheme(look), [look]);
   return (

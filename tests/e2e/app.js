@@ -135,10 +135,14 @@ class App {
     );
   }
 
-  async download(button) {
+  download(button) {
+    return this.downloadBy(() => this.tap(button));
+  }
+
+  async downloadBy(act) {
     const [download] = await Promise.all([
       this.page.waitForEvent("download"),
-      this.tap(button),
+      act(),
     ]);
     return {
       name: download.suggestedFilename(),

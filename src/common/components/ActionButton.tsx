@@ -1,4 +1,4 @@
-import { Button, IconButton } from "react-native-paper";
+import { Button, IconButton, Text, TouchableRipple } from "react-native-paper";
 import { useControlStyles } from "@/common/styles/useControlStyles";
 import { useLook } from "@/context/LookProvider";
 
@@ -12,7 +12,42 @@ type ActionButtonProps = {
   isTight?: boolean;
 };
 
-export const ActionButton = ({
+/** Paper's button cuts its label to one line, which large text overflows. */
+const WrappingButton = ({
+  label,
+  onPress,
+  mode = "text",
+  isDisabled,
+  isDestructive,
+}: ActionButtonProps) => {
+  const styles = useControlStyles();
+  const { colors } = useLook();
+  const inks = {
+    text: colors.primary,
+    outlined: colors.primary,
+    contained: colors.onPrimary,
+    "contained-tonal": colors.text,
+  };
+  const ink = { color: isDestructive ? colors.error : inks[mode] };
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[
+        styles.wrappingButton,
+        styles[mode],
+        isDisabled && styles.disabled,
+      ]}
+    >
+      <Text style={[styles.wrappingLabel, ink]}>{label}</Text>
+    </TouchableRipple>
+  );
+};
+
+const OneLineButton = ({
   label,
   onPress,
   mode = "text",
@@ -31,6 +66,7 @@ export const ActionButton = ({
       disabled={isDisabled}
       compact={isTight}
       onPress={() => onPress()}
+      buttonColor={mode === "contained" ? colors.fill : undefined}
       textColor={isDestructive ? colors.error : undefined}
       style={styles.button}
       contentStyle={styles.buttonContent}
@@ -40,6 +76,14 @@ export const ActionButton = ({
     </Button>
   );
 };
+
+/** A labelled button, at least 48 high, whose label is never cut. */
+export const ActionButton = (props: ActionButtonProps) =>
+  useLook().isCramped ? (
+    <WrappingButton {...props} />
+  ) : (
+    <OneLineButton {...props} />
+  );
 
 type IconActionProps = { label: string; icon: string; onPress: () => void };
 

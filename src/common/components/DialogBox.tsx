@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { Text } from "react-native-paper";
+import Animated from "react-native-reanimated";
 import { Overlay } from "@/common/components/Overlay";
 import { useClearance } from "@/common/hooks/useClearance";
+import { FADE_IN } from "@/common/styles/fade";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
 import { useOverlayStyles } from "@/common/styles/useOverlayStyles";
 
@@ -25,19 +27,19 @@ export const DialogBox = ({
   return (
     <Overlay title={title} onClose={onClose}>
       <View style={[styles.dialogPlace, clearance]}>
-        <View style={styles.dialog}>
-          <Text role="heading" style={base.heading}>
-            {title}
-          </Text>
+        <Animated.View style={[styles.dialog, FADE_IN]}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             style={styles.dialogBody}
             contentContainerStyle={base.stack}
           >
+            <Text role="heading" style={base.heading}>
+              {title}
+            </Text>
             {children}
           </ScrollView>
           <View style={base.actions}>{actions}</View>
-        </View>
+        </Animated.View>
       </View>
     </Overlay>
   );

@@ -1,5 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
-import { type ReactNode, useEffect } from "react";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { type ReactNode, useCallback, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
@@ -7,8 +7,12 @@ import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ActionButton, IconAction } from "@/common/components/ActionButton";
 import { ScreenFrame } from "@/common/components/ScreenFrame";
+import { ScreenToast } from "@/common/components/ScreenToast";
+import { useClearance } from "@/common/hooks/useClearance";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
-import { hideToast } from "@/utils/services/feedback";
+import { useLook } from "@/context/LookProvider";
+import { hideToast, useFeedback } from "@/utils/services/feedback";
+import { captureScreenBack } from "@/utils/services/page";
 
 type EditorScreenProps = {
   title: string;
@@ -29,21 +33,30 @@ export const EditorScreen = ({
   const { t } = useTranslation();
   const base = useBaseStyles();
   const navigation = useNavigation();
+  const { isCramped } = useLook();
+  const clearance = useClearance();
+  const hasToast = useFeedback(({ toast }) => !!toast);
   const { bottom } = useSafeAreaInsets();
-  // A toast from the list would cover the end of the form.
-  useEffect(hideToast, []);
   const homeBar = { paddingBottom: bottom + 16 };
+  // A toast from the list would offer Undo under an open form.
+  useEffect(hideToast, []);
+  useFocusEffect(
+    useCallback(() => captureScreenBack(navigation.goBack), [navigation]),
+  );
+  const heading = (
+    <Text role="heading" style={[base.heading, !isCramped && base.fill]}>
+      {title}
+    </Text>
+  );
   return (
-    <ScreenFrame>
-      <View style={[base.form, base.row]}>
+    <ScreenFrame isOnTop>
+      <View style={[base.form, base.row, base.editorBar]}>
         <IconAction
           label={t("action.back")}
           icon="arrow-left"
           onPress={navigation.goBack}
         />
-        <Text role="heading" style={[base.heading, base.fill]}>
-          {title}
-        </Text>
+        {!isCramped && heading}
         <ActionButton
           mode="contained"
           label={saveLabel ?? t("action.save")}
@@ -55,6 +68,7 @@ export const EditorScreen = ({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[base.form, homeBar]}
       >
+        {isCramped && heading}
         {children}
         {onDelete && (
           <ActionButton
@@ -65,6 +79,11 @@ export const EditorScreen = ({
           />
         )}
       </KeyboardAwareScrollView>
+      {hasToast && (
+        <View style={clearance}>
+          <ScreenToast />
+        </View>
+      )}
     </ScreenFrame>
   );
 };

@@ -5,6 +5,7 @@ import { Portal, Text } from "react-native-paper";
 import { ActionButton } from "@/common/components/ActionButton";
 import { DialogBox } from "@/common/components/DialogBox";
 import { useOverlays } from "@/common/components/Overlay";
+import { ToastBar } from "@/common/components/ToastBar";
 import { useClearance } from "@/common/hooks/useClearance";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
 import { useOverlayStyles } from "@/common/styles/useOverlayStyles";
@@ -13,13 +14,14 @@ import { hideToast, useFeedback } from "@/utils/services/feedback";
 const TOAST_MS = 4000;
 const ACTION_TOAST_MS = 10_000;
 
-/** Shows the dialogs and toasts that stores and screens ask for. */
+/** Shows the dialogs that are asked for, times toasts, and floats one over a sheet. */
 export const FeedbackHost = () => {
   const { t } = useTranslation();
   const styles = useOverlayStyles();
   const base = useBaseStyles();
   const clearance = useClearance();
   const { toast, questions } = useFeedback();
+  const isCovered = useOverlays(({ ids }) => ids.length > 0);
   const [question] = questions;
   // An action on a toast would act behind a sheet that opened later.
   useEffect(
@@ -37,10 +39,6 @@ export const FeedbackHost = () => {
     );
     return () => clearTimeout(timer);
   }, [toast]);
-  const handleAction = () => {
-    hideToast();
-    toast?.action?.onPress();
-  };
   return (
     <>
       {question && (
@@ -69,23 +67,10 @@ export const FeedbackHost = () => {
           ) : null}
         </DialogBox>
       )}
-      {toast && (
+      {toast && isCovered && (
         <Portal key={toast.id}>
-          <View style={[styles.toastPlace, clearance]}>
-            <View role="status" aria-live="polite" style={styles.toast}>
-              <View style={styles.toastText}>
-                <Text style={base.text}>{toast.message}</Text>
-                {toast.detail ? (
-                  <Text style={base.muted}>{toast.detail}</Text>
-                ) : null}
-              </View>
-              {toast.action && (
-                <ActionButton
-                  label={toast.action.label}
-                  onPress={handleAction}
-                />
-              )}
-            </View>
+          <View style={[styles.toastOverSheet, clearance]}>
+            <ToastBar />
           </View>
         </Portal>
       )}

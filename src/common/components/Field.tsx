@@ -3,6 +3,7 @@ import { Text, TextInput, type TextInputProps } from "react-native-paper";
 import { directionOf } from "@/common/styles/direction";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
 import { useControlStyles } from "@/common/styles/useControlStyles";
+import { useLook } from "@/context/LookProvider";
 
 export type FieldProps = Omit<TextInputProps, "error" | "label" | "ref"> & {
   label: string;
@@ -11,6 +12,9 @@ export type FieldProps = Omit<TextInputProps, "error" | "label" | "ref"> & {
   hint?: string;
   inputRef?: (input: unknown) => void;
 };
+
+/** A label inside the outline has one line, which large text overflows. */
+const SHORT_LABEL = 10;
 
 /** A labelled text field with its hint or error under it. */
 export const Field = ({
@@ -22,12 +26,14 @@ export const Field = ({
 }: FieldProps) => {
   const styles = useControlStyles();
   const base = useBaseStyles();
+  const isLabelAbove = useLook().isCramped && label.length > SHORT_LABEL;
   return (
     <View>
+      {isLabelAbove && <Text style={base.muted}>{label}</Text>}
       <TextInput
         ref={inputRef}
         mode="outlined"
-        label={label}
+        label={isLabelAbove ? undefined : label}
         aria-label={label}
         error={!!error}
         outlineStyle={styles.inputOutline}

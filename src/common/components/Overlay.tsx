@@ -1,7 +1,10 @@
 import { type ReactNode, useEffect, useId, useRef } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable } from "react-native";
 import { Portal } from "react-native-paper";
+import Animated from "react-native-reanimated";
 import { create } from "zustand";
+import { FocusView } from "@/common/components/FocusView";
+import { FADE_IN } from "@/common/styles/fade";
 import { useOverlayStyles } from "@/common/styles/useOverlayStyles";
 import { captureBack, coveredProps } from "@/utils/services/page";
 
@@ -15,6 +18,7 @@ export const Overlay = ({ title, onClose, children }: OverlayProps) => {
   const styles = useOverlayStyles();
   const id = useId();
   const isTop = useOverlays(({ ids }) => ids[ids.length - 1] === id);
+  const isCovered = useOverlays(({ ids }) => ids.slice(0, -1).includes(id));
   const close = useRef(onClose);
   useEffect(() => {
     close.current = onClose;
@@ -32,21 +36,23 @@ export const Overlay = ({ title, onClose, children }: OverlayProps) => {
   );
   return (
     <Portal>
-      <View
+      <FocusView
         role="dialog"
         aria-modal
         aria-label={title}
         style={styles.layer}
-        {...coveredProps(!isTop)}
+        {...coveredProps(isCovered)}
       >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={styles.scrim}
-        />
+        <Animated.View style={[styles.layer, FADE_IN]}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={styles.scrim}
+          />
+        </Animated.View>
         {children}
-      </View>
+      </FocusView>
     </Portal>
   );
 };

@@ -36,10 +36,10 @@ export const Pills = <Value,>({
         aria-label={option.label}
         aria-checked={isMenu ? undefined : isChosen}
         onPress={() => onChoose(option.value)}
-        style={styles.pillTarget}
+        style={[styles.pillTarget, isScrolling && styles.pillInStrip]}
       >
         <Text
-          numberOfLines={1}
+          numberOfLines={isScrolling ? 1 : undefined}
           style={[styles.pill, isChosen && styles.pillChosen]}
         >
           {option.label}

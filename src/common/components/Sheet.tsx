@@ -47,7 +47,11 @@ export const Sheet = ({
       >
         <View style={[styles.sheetBody, clearance]}>
           <View style={styles.sheetEdge}>
-            <Text role="heading" style={base.heading}>
+            <Text
+              role="heading"
+              maxFontSizeMultiplier={1.3}
+              style={base.heading}
+            >
               {title}
             </Text>
           </View>

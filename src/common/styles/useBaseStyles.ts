@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { defineSheet } from "@/common/styles/defineSheet";
 import { FONT } from "@/utils/constants/fonts";
 
-export const useBaseStyles = defineSheet(({ colors, isNarrow }) =>
+export const useBaseStyles = defineSheet(({ colors, isNarrow, isShort }) =>
   StyleSheet.create({
     fill: { flex: 1 },
     screen: { flex: 1, backgroundColor: colors.background },
@@ -30,6 +30,11 @@ export const useBaseStyles = defineSheet(({ colors, isNarrow }) =>
       justifyContent: "flex-end",
       gap: 8,
     },
+    editorBar: {
+      paddingVertical: 8,
+      paddingLeft: 4,
+      justifyContent: "space-between",
+    },
     titleRow: {
       flexDirection: "row",
       flexWrap: "wrap",
@@ -39,8 +44,8 @@ export const useBaseStyles = defineSheet(({ colors, isNarrow }) =>
     },
     title: {
       fontFamily: FONT.light,
-      fontSize: isNarrow ? 30 : 40,
-      lineHeight: isNarrow ? 40 : 52,
+      fontSize: isShort ? 22 : isNarrow ? 30 : 44,
+      lineHeight: isShort ? 30 : isNarrow ? 40 : 54,
     },
     heading: { fontFamily: FONT.bold, fontSize: 17, lineHeight: 24 },
     text: { fontSize: 15, lineHeight: 22 },
@@ -55,7 +60,8 @@ export const useBaseStyles = defineSheet(({ colors, isNarrow }) =>
       fontFamily: FONT.bold,
       fontSize: 13,
       paddingHorizontal: 12,
-      paddingVertical: 6,
+      paddingVertical: isShort ? 2 : 6,
+      maxWidth: "100%",
       borderRadius: 16,
       overflow: "hidden",
       backgroundColor: colors.highlight,
@@ -71,6 +77,10 @@ export const useBaseStyles = defineSheet(({ colors, isNarrow }) =>
       backgroundColor: colors.surface,
     },
     listRow: { marginHorizontal: 16, marginBottom: 8 },
-    empty: { alignItems: "center", padding: 24, gap: 12 },
+    empty: {
+      alignItems: "center",
+      padding: isShort ? 8 : 24,
+      gap: isShort ? 4 : 12,
+    },
   }),
 );

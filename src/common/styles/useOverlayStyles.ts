@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { defineSheet } from "@/common/styles/defineSheet";
 
-export const useOverlayStyles = defineSheet(({ colors }) =>
+export const useOverlayStyles = defineSheet(({ colors, isCramped, isShort }) =>
   StyleSheet.create({
     layer: { position: "absolute", top: 0, right: 0, bottom: 0, left: 0 },
     scrim: {
@@ -15,7 +15,7 @@ export const useOverlayStyles = defineSheet(({ colors }) =>
     dialogPlace: {
       flex: 1,
       justifyContent: "center",
-      padding: 20,
+      padding: isCramped ? 8 : 20,
       pointerEvents: "box-none",
     },
     dialog: {
@@ -23,7 +23,7 @@ export const useOverlayStyles = defineSheet(({ colors }) =>
       maxWidth: 480,
       maxHeight: "90%",
       alignSelf: "center",
-      padding: 20,
+      padding: isCramped ? 12 : 20,
       gap: 12,
       borderRadius: 24,
       borderWidth: 1,
@@ -38,28 +38,41 @@ export const useOverlayStyles = defineSheet(({ colors }) =>
       backgroundColor: colors.background,
     },
     sheetBody: { flex: 1, width: "100%", maxWidth: 768, alignSelf: "center" },
-    sheetEdge: { padding: 16, gap: 8 },
-    toastPlace: {
+    sheetEdge: {
+      paddingHorizontal: 16,
+      paddingVertical: isShort ? 8 : 16,
+      gap: 8,
+    },
+    toastOverSheet: {
       position: "absolute",
-      left: 12,
-      right: 12,
-      bottom: 88,
+      left: 0,
+      right: 0,
+      bottom: 72,
       pointerEvents: "box-none",
     },
-    toast: {
-      width: "100%",
-      maxWidth: 560,
+    toastPlace: {
+      position: "relative",
+      maxWidth: 576,
       alignSelf: "center",
-      flexDirection: "row",
-      flexWrap: "wrap",
-      alignItems: "center",
-      justifyContent: "flex-end",
-      paddingHorizontal: 16,
+      paddingBottom: 0,
+    },
+    toast: {
       borderRadius: 12,
       borderWidth: 1,
       borderColor: colors.primary,
       backgroundColor: colors.surface,
     },
-    toastText: { flexGrow: 1, flexBasis: 150, paddingVertical: 12 },
+    toastContent: { marginVertical: 0, marginRight: 4 },
+    toastRow: {
+      flexDirection: "row",
+      flexWrap: "wrap",
+      alignItems: "center",
+      justifyContent: "flex-end",
+    },
+    toastText: {
+      flexGrow: 1,
+      flexBasis: isCramped ? "100%" : 110,
+      paddingVertical: isShort ? 4 : 12,
+    },
   }),
 );

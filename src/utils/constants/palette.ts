@@ -1,5 +1,6 @@
 const light = {
   primary: "#7c3aed",
+  fill: "#7c3aed",
   onPrimary: "#ffffff",
   surface: "#f5f3ff",
   accent: "#a855f7",
@@ -16,9 +17,10 @@ const light = {
 
 const dark: typeof light = {
   primary: "#c084fc",
+  fill: "#a855f7",
   onPrimary: "#0f172a",
   surface: "#111827",
-  accent: "#334155",
+  accent: "#1e293b",
   background: "#0f172a",
   text: "#e2e8f0",
   muted: "#94a3b8",
@@ -30,5 +32,6 @@ const dark: typeof light = {
   onTabBar: "#ede9fe",
 };
 
+/** Every colour of the app, for each theme. */
 export const PALETTES = { light, dark };
 export type Palette = typeof light;

@@ -10,6 +10,18 @@ export const captureBack = (onBack: () => void): (() => void) => {
   return () => subscription.remove();
 };
 
+/** On a phone, the stack itself leaves a screen on Back. */
+export const captureScreenBack =
+  (_onBack: () => void): (() => void) =>
+  () =>
+    undefined;
+
+/** On a phone, the system moves the focus to what opens, and back. */
+export const holdFocus =
+  (_view: unknown): (() => void) =>
+  () =>
+    undefined;
+
 /** Only a browser page can be closed over unsaved text. */
 export const warnBeforeClosing = (): (() => void) => () => undefined;
 
@@ -18,4 +30,5 @@ export const coveredProps = (isCovered: boolean): object => ({
   "aria-hidden": isCovered,
 });
 
+/** Only a browser has a page to set up. */
 export const preparePage = (_language: string): void => undefined;

@@ -1,15 +1,10 @@
-/** Calls `onBack` for Escape, and holds the focus, until it is released. */
-export const captureBack = (onBack: () => void): (() => void) => {
-  const opener = document.activeElement as HTMLElement | null;
-  const handleKey = (event: KeyboardEvent) => {
-    if (event.key === "Escape") onBack();
-  };
-  document.addEventListener("keydown", handleKey, true);
-  return () => {
-    document.removeEventListener("keydown", handleKey, true);
-    if (opener?.tagName === "BUTTON") setTimeout(() => opener.focus());
-  };
-};
+import { captureBack, watchBack } from "@/utils/services/pageBack";
+import { holdFocus, watchFocus } from "@/utils/services/pageFocus";
+import { watchKeys } from "@/utils/services/pageKeys";
+
+export { captureBack, holdFocus };
+
+export const captureScreenBack = captureBack;
 
 export const warnBeforeClosing = (): (() => void) => {
   const warn = (event: Event) => event.preventDefault();
@@ -24,14 +19,22 @@ export const coveredProps = (isCovered: boolean): object => ({
 
 // A list in a covered screen with `display: none` has no height and mounts every
 // row. Swipeable rows get `touch-action: none`, which stops a finger scrolling.
+// A sheet overhangs its frame, which a focused field would scroll unless clipped.
+// The focus ring has two tones, so that one of them shows on any ground.
 const STYLE = `
 [aria-hidden="true"]:not([inert]):has([role="list"]) { display: flex !important; visibility: hidden; }
 [hidden]:has([role="list"]), [style*="display: none"]:has([role="list"]) { display: flex !important; visibility: hidden; }
-[role="list"] * { touch-action: pan-y !important; }`;
+[role="list"] * { touch-action: pan-y !important; }
+[role="dialog"], [role="dialog"] > div { overflow: clip !important; }
+:focus-visible:not(input, textarea) { outline: 2px solid #0f172a; outline-offset: -2px; box-shadow: inset 0 0 0 4px #ffffff; }
+[tabindex="-1"]:is([role="dialog"], [role="main"]):focus-visible { outline: none; box-shadow: none; }`;
 
 export const preparePage = (language: string): void => {
   document.documentElement.lang = language;
   const style = document.createElement("style");
   style.textContent = STYLE;
   document.head.append(style);
+  watchBack();
+  watchFocus();
+  watchKeys();
 };

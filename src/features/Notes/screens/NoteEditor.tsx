@@ -62,6 +62,7 @@ export const NoteEditor = ({
         name="title"
         label={t("field.title")}
         check={noteChecks.title}
+        autoFocus={!opened}
       />
       <FormField
         multiline

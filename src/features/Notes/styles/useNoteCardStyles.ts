@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { defineSheet } from "@/common/styles/defineSheet";
 
-export const useNoteCardStyles = defineSheet(({ colors }) =>
+export const useNoteCardStyles = defineSheet(({ colors, columns }) =>
   StyleSheet.create({
     cell: { flex: 1, paddingBottom: 12, paddingHorizontal: 6 },
     first: { paddingLeft: 16 },
@@ -13,7 +13,7 @@ export const useNoteCardStyles = defineSheet(({ colors }) =>
       borderColor: colors.accent,
       backgroundColor: colors.surface,
     },
-    content: { flex: 1, minHeight: 156, padding: 16, gap: 8 },
+    content: { flex: 1, minHeight: columns > 1 ? 156 : 0, padding: 16, gap: 8 },
     date: {
       marginTop: "auto",
       alignSelf: "flex-end",

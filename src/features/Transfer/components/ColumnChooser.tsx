@@ -6,6 +6,7 @@ import { Text } from "react-native-paper";
 import { ActionButton } from "@/common/components/ActionButton";
 import { Pills } from "@/common/components/Pills";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import { useTransferStyles } from "@/features/Transfer/styles/useTransferStyles";
 import { abridge, firstLine } from "@/utils/functions/text";
 import {
   type ColumnChoice,
@@ -31,6 +32,7 @@ export const ColumnChooser = ({
 }: ColumnChooserProps) => {
   const { t } = useTranslation();
   const base = useBaseStyles();
+  const styles = useTransferStyles();
   const [choice, setChoice] = useState<ColumnChoice>(layout.columns ?? []);
   const sample = table.rows.slice(layout.headerRow ?? 0).slice(0, 20);
   const numbered = range(
@@ -40,50 +42,54 @@ export const ColumnChooser = ({
     label: t("import.column", { number: value + 1 }),
   }));
   return (
-    <ScrollView contentContainerStyle={base.gutter}>
-      <Text style={base.heading}>{t("import.columnsQuestion")}</Text>
-      <ScrollView horizontal tabIndex={0} contentContainerStyle={base.stack}>
-        {numbered.map(({ value, label }) => (
-          <View key={value} style={base.card}>
-            <Text style={base.text}>{label}</Text>
-            {sample.slice(0, 3).map(({ line, cells }) => (
-              <Text key={line} style={base.muted}>
-                {abridge(firstLine(cells[value] ?? ""), 20) || " "}
-              </Text>
-            ))}
+    <>
+      <ScrollView contentContainerStyle={base.gutter}>
+        <Text style={base.heading}>{t("import.columnsQuestion")}</Text>
+        <ScrollView horizontal tabIndex={0} contentContainerStyle={base.stack}>
+          {numbered.map(({ value, label }) => (
+            <View key={value} style={base.card}>
+              <Text style={base.text}>{label}</Text>
+              {sample.slice(0, 3).map(({ line, cells }) => (
+                <Text key={line} style={base.muted}>
+                  {abridge(firstLine(cells[value] ?? ""), 20) || " "}
+                </Text>
+              ))}
+            </View>
+          ))}
+        </ScrollView>
+        {columns.map(({ field, isRequired }, at) => (
+          <View key={field}>
+            <Text style={base.text}>{t(`field.${field}`)}</Text>
+            <Pills<number | undefined>
+              label={t(`field.${field}`)}
+              options={
+                isRequired
+                  ? numbered
+                  : [
+                      { value: undefined, label: t("import.noColumn") },
+                      ...numbered,
+                    ]
+              }
+              chosen={choice[at]}
+              onChoose={(index) =>
+                setChoice(
+                  columns.map((_, other) =>
+                    other === at ? index : choice[other],
+                  ),
+                )
+              }
+            />
           </View>
         ))}
       </ScrollView>
-      {columns.map(({ field, isRequired }, at) => (
-        <View key={field}>
-          <Text style={base.text}>{t(`field.${field}`)}</Text>
-          <Pills<number | undefined>
-            label={t(`field.${field}`)}
-            options={
-              isRequired
-                ? numbered
-                : [
-                    { value: undefined, label: t("import.noColumn") },
-                    ...numbered,
-                  ]
-            }
-            chosen={choice[at]}
-            onChoose={(index) =>
-              setChoice(
-                columns.map((_, other) =>
-                  other === at ? index : choice[other],
-                ),
-              )
-            }
-          />
-        </View>
-      ))}
-      <ActionButton
-        mode="contained"
-        label={t("action.continue")}
-        isDisabled={!isComplete(choice, columns)}
-        onPress={() => onChoose(choice)}
-      />
-    </ScrollView>
+      <View style={styles.pinned}>
+        <ActionButton
+          mode="contained"
+          label={t("action.continue")}
+          isDisabled={!isComplete(choice, columns)}
+          onPress={() => onChoose(choice)}
+        />
+      </View>
+    </>
   );
 };

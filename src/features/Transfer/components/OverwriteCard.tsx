@@ -10,6 +10,7 @@ import {
   compareTexts,
   type Span,
 } from "@/features/Transfer/services/difference";
+import { useTransferStyles } from "@/features/Transfer/styles/useTransferStyles";
 import type { StoredRecord } from "@/utils/functions/records/types";
 import type { Verdict } from "@/utils/functions/textFile/decide";
 import type { Overwrite } from "@/utils/functions/textFile/plan";
@@ -33,6 +34,7 @@ export const OverwriteCard = ({
 }: OverwriteCardProps) => {
   const { t } = useTranslation();
   const base = useBaseStyles();
+  const styles = useTransferStyles();
   const { cells, before, isChange } = overwrite;
   const name =
     cells[
@@ -51,7 +53,7 @@ export const OverwriteCard = ({
     [columns, cells, before],
   );
   const renderSide = (label: string, spans: Span[]) => (
-    <View style={base.fill}>
+    <View style={styles.side}>
       <Text style={base.muted}>{label}</Text>
       <Text style={[base.text, directionOf(spans[0]?.text ?? "")]}>
         {spans.map(({ text, isChanged }, at) => (
@@ -66,7 +68,7 @@ export const OverwriteCard = ({
     <View style={[base.listRow, base.card]}>
       <MatchText text={name} needle="" style={base.heading} />
       {changes.map((change) => (
-        <View key={change.field} style={base.actions}>
+        <View key={change.field} style={styles.sides}>
           {renderSide(
             `${t("import.mine")} · ${t(`field.${change.field}`)}`,
             change.before,

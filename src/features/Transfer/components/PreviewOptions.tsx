@@ -16,6 +16,7 @@ import {
 import type { CategoryCount } from "@/utils/functions/categories";
 import type { StoredRecord } from "@/utils/functions/records/types";
 import { abridge, cleanAndTrim } from "@/utils/functions/text";
+import type { Verdict } from "@/utils/functions/textFile/decide";
 import type { ImportPlan } from "@/utils/functions/textFile/plan";
 import { describeProblem } from "@/utils/translates/i18n";
 
@@ -51,6 +52,14 @@ export const PreviewOptions = <Item extends StoredRecord>({
   const handleCategory = (text: string) => {
     setTyped(text);
     void session.setTargetCategory(cleanAndTrim(text));
+  };
+  // A row that is not in doubt keeps its own choice.
+  const handleForAll = (forAll: Verdict) => {
+    const inDoubt = new Set(doubtful.map(({ record }) => record.id));
+    const kept = Object.entries(decisions.byId ?? {}).filter(
+      ([id]) => !inDoubt.has(id),
+    );
+    session.decide({ forAll, byId: Object.fromEntries(kept) });
   };
   return (
     <View style={base.gutter}>
@@ -91,7 +100,7 @@ export const PreviewOptions = <Item extends StoredRecord>({
               label: t(`import.all.${value}`),
             }))}
             chosen={decisions.forAll}
-            onChoose={(forAll) => session.decide({ forAll })}
+            onChoose={handleForAll}
           />
         </View>
       )}

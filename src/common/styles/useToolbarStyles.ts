@@ -1,0 +1,28 @@
+import { StyleSheet } from "react-native";
+import { defineSheet } from "@/common/styles/defineSheet";
+
+/** In a short window, the buttons stand beside the search field if they fit. */
+export const useToolbarStyles = defineSheet(({ isShort }) =>
+  StyleSheet.create({
+    controls: {
+      flexDirection: "row",
+      flexWrap: "wrap",
+      alignItems: "flex-end",
+      gap: 8,
+    },
+    search: {
+      flexDirection: "row",
+      alignItems: "center",
+      gap: 8,
+      flexGrow: 4,
+      flexBasis: isShort ? 160 : "100%",
+    },
+    buttons: {
+      flexDirection: "row",
+      gap: 8,
+      flexGrow: 1,
+      flexBasis: isShort ? 160 : "100%",
+    },
+    icon: { width: "100%", height: 48, margin: 0, borderRadius: 12 },
+  }),
+);

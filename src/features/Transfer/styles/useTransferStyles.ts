@@ -1,0 +1,11 @@
+import { StyleSheet } from "react-native";
+import { defineSheet } from "@/common/styles/defineSheet";
+
+/** For the steps of the Import sheet. */
+export const useTransferStyles = defineSheet(({ isCramped }) =>
+  StyleSheet.create({
+    pinned: { paddingHorizontal: 16, paddingTop: 8 },
+    sides: { flexDirection: isCramped ? "column" : "row", gap: 8 },
+    side: isCramped ? {} : { flex: 1 },
+  }),
+);
