@@ -37,6 +37,7 @@ const openReminder = (notificationId: string) => {
     navigation.navigate("Tabs", { screen: "Settings" });
 };
 
+/** The tabs and the editors that cover them. A tapped reminder opens its screen. */
 export const RootStack = () => {
   const base = useBaseStyles();
   const { colors, isDark } = useLook();

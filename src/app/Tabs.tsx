@@ -41,14 +41,17 @@ const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
   const { t } = useTranslation();
   const styles = useTabStyles();
   const { colors } = useLook();
-  const { width } = useWindowDimensions();
+  const hasLabels = useWindowDimensions().width >= LABELLED_WIDTH;
   return (
     <BottomNavigation.Bar
-      labeled={width >= LABELLED_WIDTH}
+      labeled={hasLabels}
       navigationState={state}
       safeAreaInsets={insets}
       style={styles.bar}
-      activeIndicatorStyle={styles.indicator}
+      activeIndicatorStyle={[
+        styles.indicator,
+        !hasLabels && styles.slimIndicator,
+      ]}
       onTabPress={({ route }) => navigation.navigate(route.name)}
       renderIcon={({ route, focused }) => (
         <Icon
@@ -83,6 +86,7 @@ const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
   );
 };
 
+/** The five sections, over the toast and the tab bar. */
 export const Tabs = () => (
   <Tab.Navigator
     screenOptions={{ headerShown: false }}

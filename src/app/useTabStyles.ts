@@ -2,10 +2,12 @@ import { StyleSheet } from "react-native";
 import { defineSheet } from "@/common/styles/defineSheet";
 import { FONT } from "@/utils/constants/fonts";
 
+/** For the tab bar. */
 export const useTabStyles = defineSheet(({ colors, isNarrow }) =>
   StyleSheet.create({
     bar: { backgroundColor: colors.tabBar },
     indicator: { backgroundColor: "#0f172a55" },
+    slimIndicator: { width: 36 },
     label: {
       fontFamily: FONT.bold,
       fontSize: isNarrow ? 10 : 12,

@@ -8,6 +8,7 @@ import { i18n } from "@/utils/translates/i18n";
 
 type ProvidersProps = { children: ReactNode };
 
+/** Nests every provider that the screens need. */
 export const Providers = ({ children }: ProvidersProps) => (
   <GestureHandlerRootView>
     <SafeAreaProvider>

@@ -87,6 +87,7 @@ export const ActionButton = (props: ActionButtonProps) =>
 
 type IconActionProps = { label: string; icon: string; onPress: () => void };
 
+/** A 48 by 48 icon button. Its label is for screen readers. */
 export const IconAction = ({ label, icon, onPress }: IconActionProps) => (
   <IconButton
     accessibilityLabel={label}

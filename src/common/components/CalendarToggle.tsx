@@ -8,6 +8,7 @@ import { requestCalendarAccess } from "@/utils/services/section/calendarLink";
 
 type CalendarToggleProps = { isOn: boolean; onChange: (isOn: boolean) => void };
 
+/** Asks for calendar access when turned on, and turns off again if refused. */
 export const CalendarToggle = ({ isOn, onChange }: CalendarToggleProps) => {
   const { t } = useTranslation();
   const base = useBaseStyles();

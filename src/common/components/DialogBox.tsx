@@ -15,6 +15,7 @@ type DialogBoxProps = {
   children?: ReactNode;
 };
 
+/** A dialog whose actions stay in view, above the keyboard. */
 export const DialogBox = ({
   title,
   onClose,

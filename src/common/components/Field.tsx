@@ -13,9 +13,6 @@ export type FieldProps = Omit<TextInputProps, "error" | "label" | "ref"> & {
   inputRef?: (input: unknown) => void;
 };
 
-/** A label inside the outline has one line, which large text overflows. */
-const SHORT_LABEL = 10;
-
 /** A labelled text field with its hint or error under it. */
 export const Field = ({
   label,
@@ -26,14 +23,17 @@ export const Field = ({
 }: FieldProps) => {
   const styles = useControlStyles();
   const base = useBaseStyles();
-  const isLabelAbove = useLook().isCramped && label.length > SHORT_LABEL;
+  // A label in the outline has one low line, which large text overflows.
+  const { isCramped } = useLook();
   return (
-    <View>
-      {isLabelAbove && <Text style={base.muted}>{label}</Text>}
+    <View style={styles.field}>
+      {isCramped && props.placeholder !== label && (
+        <Text style={base.muted}>{label}</Text>
+      )}
       <TextInput
         ref={inputRef}
         mode="outlined"
-        label={isLabelAbove ? undefined : label}
+        label={isCramped ? undefined : label}
         aria-label={label}
         error={!!error}
         outlineStyle={styles.inputOutline}

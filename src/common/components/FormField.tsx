@@ -21,6 +21,7 @@ type FormFieldProps<Form extends FieldValues> = Omit<FieldProps, "value"> & {
   categories?: readonly CategoryCount[];
 };
 
+/** A field bound to a form, and checked as it is typed. */
 export const FormField = <Form extends FieldValues>({
   control,
   name,

@@ -11,6 +11,7 @@ const UNSEEN = {
   width: 0,
 } as const;
 
+/** Opens the browser's picker for "yyyy-MM-dd" or "HH:mm". */
 export const PickerButton = ({ mode, value, onPick }: PickerButtonProps) => {
   const { t } = useTranslation();
   const input = useRef<HTMLInputElement>(null);

@@ -16,6 +16,7 @@ type PillsProps<Value> = {
   isMenu?: boolean;
 };
 
+/** A choice among options, or a menu of them. */
 export const Pills = <Value,>({
   label,
   options,

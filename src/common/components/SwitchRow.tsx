@@ -10,6 +10,7 @@ type SwitchRowProps = {
   onChange: (isOn: boolean) => void;
 };
 
+/** A switch that its label also flips. */
 export const SwitchRow = ({ label, hint, isOn, onChange }: SwitchRowProps) => {
   const styles = useControlStyles();
   const base = useBaseStyles();

@@ -56,13 +56,16 @@ export const Toolbar = ({
         <Text role="heading" maxFontSizeMultiplier={1.3} style={base.title}>
           {title}
         </Text>
-        <Text style={base.badge}>{count}</Text>
+        <Text maxFontSizeMultiplier={1.5} style={base.badge}>
+          {count}
+        </Text>
       </View>
       <View style={styles.controls}>
         <View style={styles.search}>
           <View style={base.fill}>
             <Field
               label={t("field.search")}
+              placeholder={t("field.search")}
               value={typed}
               onChangeText={handleType}
               autoCapitalize="none"

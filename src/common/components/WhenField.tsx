@@ -9,6 +9,7 @@ import { View } from "react-native";
 import { FormField } from "@/common/components/FormField";
 import { PickerButton } from "@/common/components/PickerButton";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import { useLook } from "@/context/LookProvider";
 import { checkDay, checkTime } from "@/utils/functions/dates";
 
 type WhenFieldProps<Form extends FieldValues> = {
@@ -27,10 +28,11 @@ export const WhenField = <Form extends FieldValues>({
 }: WhenFieldProps<Form>) => {
   const { t } = useTranslation();
   const base = useBaseStyles();
+  const { isCramped } = useLook();
   const value = useWatch({ control, name }) as string;
   return (
-    <View style={base.row}>
-      <View style={base.fill}>
+    <View style={!isCramped && base.row}>
+      <View style={!isCramped && base.fill}>
         <FormField
           control={control}
           name={name}

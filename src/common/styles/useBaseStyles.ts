@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 import { defineSheet } from "@/common/styles/defineSheet";
 import { FONT } from "@/utils/constants/fonts";
 
+/** The layout and type that every screen shares. */
 export const useBaseStyles = defineSheet(({ colors, isNarrow, isShort }) =>
   StyleSheet.create({
     fill: { flex: 1 },
@@ -35,6 +36,7 @@ export const useBaseStyles = defineSheet(({ colors, isNarrow, isShort }) =>
       paddingLeft: 4,
       justifyContent: "space-between",
     },
+    titledForm: { paddingTop: 8 },
     titleRow: {
       flexDirection: "row",
       flexWrap: "wrap",

@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 import { defineSheet } from "@/common/styles/defineSheet";
 import { FONT } from "@/utils/constants/fonts";
 
+/** For buttons, fields, pills and switches. */
 export const useControlStyles = defineSheet(({ colors }) =>
   StyleSheet.create({
     button: { borderRadius: 12, maxWidth: "100%" },
@@ -23,10 +24,12 @@ export const useControlStyles = defineSheet(({ colors }) =>
     disabled: { opacity: 0.4 },
     tightLabel: { marginHorizontal: 4 },
     iconButton: { width: 48, height: 48, margin: 0 },
+    field: { gap: 4 },
     input: { backgroundColor: colors.surface },
     roomyInput: { backgroundColor: colors.surface, minHeight: 160 },
     inputOutline: { borderRadius: 12 },
     pillTarget: {
+      paddingVertical: 4,
       minHeight: 48,
       minWidth: 48,
       maxWidth: "100%",

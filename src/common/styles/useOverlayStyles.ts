@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 import { defineSheet } from "@/common/styles/defineSheet";
 
+/** For dialogs, sheets and the toast. */
 export const useOverlayStyles = defineSheet(({ colors, isCramped, isShort }) =>
   StyleSheet.create({
     layer: { position: "absolute", top: 0, right: 0, bottom: 0, left: 0 },

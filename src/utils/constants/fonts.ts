@@ -1,3 +1,4 @@
+/** The bundled typeface's three weights. */
 export const FONT = {
   light: "InterLight",
   regular: "InterRegular",

@@ -1,3 +1,4 @@
+/** Every visible string, in the language that the others follow. */
 export const english = {
   action: {
     add: "Add",

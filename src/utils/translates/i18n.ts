@@ -9,6 +9,7 @@ declare module "i18next" {
   }
 }
 
+/** The app's own i18next instance. */
 export const i18n = createInstance();
 void i18n.init({
   lng: "en",
@@ -28,6 +29,7 @@ export const chooseLanguage = (
 ): "en" | "es" =>
   deviceLanguages.find((code) => code === "en" || code === "es") ?? "en";
 
+/** A problem as a sentence for the user. */
 export const describeProblem = ({
   code,
   field,

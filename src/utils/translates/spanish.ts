@@ -1,5 +1,6 @@
 import type { Translation } from "@/utils/translates/english";
 
+/** Every visible string, in Spanish. */
 export const spanish: Translation = {
   action: {
     add: "Añadir",

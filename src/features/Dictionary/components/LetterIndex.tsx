@@ -14,6 +14,7 @@ type LetterIndexProps = {
   onJump: (index: number) => void;
 };
 
+/** A button that opens the letters in use, to jump to one. */
 export const LetterIndex = ({ entries, onJump }: LetterIndexProps) => {
   const { t } = useTranslation();
   const [marks, setMarks] = useState<LetterMark[]>();

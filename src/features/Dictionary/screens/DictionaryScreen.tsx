@@ -13,6 +13,7 @@ import { dictionary } from "@/features/Dictionary/services/store";
 import { useTransferSheets } from "@/features/Transfer/hooks/useTransferSheets";
 import { abridge } from "@/utils/functions/text";
 
+/** The entries from A to Z, or those that match the search. */
 export const DictionaryScreen = () => {
   const { t } = useTranslation();
   const open = useOpen();

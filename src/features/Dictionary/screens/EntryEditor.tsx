@@ -27,6 +27,7 @@ import { abridge, cleanAndTrim, firstLine } from "@/utils/functions/text";
 import { showToast } from "@/utils/services/feedback";
 import { deleteWithUndo } from "@/utils/services/section/actions";
 
+/** Adds, edits, shares or deletes one entry. */
 export const EntryEditor = ({
   route: { params },
 }: ScreenProps<"EntryEditor">) => {

@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 import { defineSheet } from "@/common/styles/defineSheet";
 import { FONT } from "@/utils/constants/fonts";
 
+/** For the Delete that a swipe reveals. */
 export const useEntryRowStyles = defineSheet(({ colors }) =>
   StyleSheet.create({
     reveal: { width: 104 },

@@ -10,6 +10,7 @@ import type { Memory } from "@/features/Memories/services/memory";
 import { memories } from "@/features/Memories/services/store";
 import { useTransferSheets } from "@/features/Transfer/hooks/useTransferSheets";
 
+/** The memories, the newest date first. */
 export const MemoriesScreen = () => {
   const { t } = useTranslation();
   const base = useBaseStyles();

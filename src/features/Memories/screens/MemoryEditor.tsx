@@ -15,6 +15,7 @@ import type { ScreenProps } from "@/utils/constants/routes";
 import { localDay } from "@/utils/functions/dates";
 import { deleteRecord } from "@/utils/services/section/actions";
 
+/** Adds, edits or deletes one memory. */
 export const MemoryEditor = ({
   route: { params },
 }: ScreenProps<"MemoryEditor">) => {

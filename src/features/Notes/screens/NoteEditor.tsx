@@ -17,6 +17,7 @@ import { countCategories } from "@/utils/functions/categories";
 import { cleanText } from "@/utils/functions/text";
 import { deleteWithUndo } from "@/utils/services/section/actions";
 
+/** Adds, edits, shares or deletes one note. */
 export const NoteEditor = ({
   route: { params },
 }: ScreenProps<"NoteEditor">) => {

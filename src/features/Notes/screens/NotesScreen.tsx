@@ -9,6 +9,7 @@ import type { Note } from "@/features/Notes/services/note";
 import { notes } from "@/features/Notes/services/store";
 import { useTransferSheets } from "@/features/Transfer/hooks/useTransferSheets";
 
+/** The notes as a grid, the last edited first. */
 export const NotesScreen = () => {
   const { t } = useTranslation();
   const { columns } = useLook();

@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 import { defineSheet } from "@/common/styles/defineSheet";
 
+/** For the cells of the notes grid. */
 export const useNoteCardStyles = defineSheet(({ colors, columns }) =>
   StyleSheet.create({
     cell: { flex: 1, paddingBottom: 12, paddingHorizontal: 6 },

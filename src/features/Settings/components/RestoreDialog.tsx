@@ -19,6 +19,7 @@ type RestoreDialogProps = { offer: RestoreOffer; onClose: () => void };
 
 const WORD = "REPLACE";
 
+/** Shows what a backup holds, and merges it or replaces everything with it. */
 export const RestoreDialog = ({
   offer: { backup, added, replaced },
   onClose,
@@ -87,6 +88,7 @@ export const RestoreDialog = ({
       </Text>
       {!isMerge && (
         <Field
+          autoFocus
           label={t("restore.typeWord", { word: WORD })}
           autoCapitalize="characters"
           autoCorrect={false}

@@ -19,6 +19,7 @@ import { moveToCategory } from "@/utils/services/section/categories";
 
 type CategoryForm = { source: string; target: string };
 
+/** Renames a category, or merges it into another. */
 export const CategoryEditor = ({
   route: {
     params: { mode },

@@ -27,6 +27,7 @@ import { changeSettings, useSettings } from "@/utils/services/settings";
 
 const DAYS = range(1, 29).map((value) => ({ value, label: String(value) }));
 
+/** Backup and restore, categories and the device calendar. */
 export const SettingsScreen = () => {
   const { t } = useTranslation();
   const base = useBaseStyles();
@@ -48,8 +49,8 @@ export const SettingsScreen = () => {
   const card = [base.card, base.stack];
   return (
     <ScreenFrame>
-      <ScrollView contentContainerStyle={base.form}>
-        <Text role="heading" style={base.title}>
+      <ScrollView contentContainerStyle={[base.form, base.titledForm]}>
+        <Text role="heading" maxFontSizeMultiplier={1.3} style={base.title}>
           {t("settings.title")}
         </Text>
         <View style={card}>

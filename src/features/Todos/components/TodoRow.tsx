@@ -11,6 +11,7 @@ import { localDayAndTime } from "@/utils/functions/dates";
 
 type TodoRowProps = { todo: Todo; needle: string; onOpen: () => void };
 
+/** A to-do with its checkbox, and a bell if it has a reminder. */
 export const TodoRow = ({ todo, needle, onOpen }: TodoRowProps) => {
   const { t } = useTranslation();
   const base = useBaseStyles();

@@ -21,6 +21,7 @@ import { deleteRecord } from "@/utils/services/section/actions";
 
 const HOUR_MS = 3_600_000;
 
+/** Adds, edits or deletes one to-do, with its reminder. */
 export const TodoEditor = ({
   route: { params },
 }: ScreenProps<"TodoEditor">) => {

@@ -31,6 +31,7 @@ const useNow = () => {
   return now;
 };
 
+/** The to-dos under Overdue, Today, Upcoming and Done. */
 export const TodosScreen = () => {
   const { t } = useTranslation();
   const base = useBaseStyles();

@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 import { defineSheet } from "@/common/styles/defineSheet";
 
+/** For the rows of the to-do list. */
 export const useTodoRowStyles = defineSheet(() =>
   StyleSheet.create({
     card: { paddingVertical: 0, paddingLeft: 4 },

@@ -24,6 +24,7 @@ type ColumnChooserProps = {
   onChoose: (choice: ColumnChoice) => void;
 };
 
+/** Asks which column of a file holds which field. */
 export const ColumnChooser = ({
   columns,
   table,
@@ -41,6 +42,12 @@ export const ColumnChooser = ({
     value,
     label: t("import.column", { number: value + 1 }),
   }));
+  // On a small screen, the samples have scrolled away by the time of choosing.
+  const exampleOf = (column: number | undefined) => {
+    const row = sample[layout.headerRow === undefined ? 0 : 1];
+    const cell = column === undefined ? "" : row?.cells[column];
+    return cell ? ` · ${abridge(firstLine(cell), 20)}` : "";
+  };
   return (
     <>
       <ScrollView contentContainerStyle={base.gutter}>
@@ -59,7 +66,10 @@ export const ColumnChooser = ({
         </ScrollView>
         {columns.map(({ field, isRequired }, at) => (
           <View key={field}>
-            <Text style={base.text}>{t(`field.${field}`)}</Text>
+            <Text style={base.text}>
+              {t(`field.${field}`)}
+              <Text style={base.muted}>{exampleOf(choice[at])}</Text>
+            </Text>
             <Pills<number | undefined>
               label={t(`field.${field}`)}
               options={

@@ -1,4 +1,5 @@
-import { useEffect, useState } from "react";
+import sortBy from "lodash/sortBy";
+import { useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { Text } from "react-native-paper";
@@ -21,6 +22,7 @@ type ExportSheetProps<Item extends StoredRecord> = {
   onClose: () => void;
 };
 
+/** Writes everything, the search results or one category to a file. */
 export const ExportSheet = <Item extends StoredRecord>({
   list,
   onClose,
@@ -28,9 +30,17 @@ export const ExportSheet = <Item extends StoredRecord>({
   const { t } = useTranslation();
   const base = useBaseStyles();
   const { section, records, results, categories } = list;
-  const [scope, setScope] = useState<"all" | "search" | "category">("all");
+  // Someone looking at one category would not expect to hand on all of them.
+  const [scope, setScope] = useState<"all" | "search" | "category">(
+    list.category !== undefined && !list.needle ? "category" : "all",
+  );
   const [category = "", setCategory] = useState(
     list.category ?? categories[0]?.name,
+  );
+  // The list's own category comes first, or it could be chosen out of sight.
+  const offered = useMemo(
+    () => sortBy(categories, ({ name }) => name !== list.category),
+    [categories, list.category],
   );
   const [fraction, setFraction] = useState<number>();
   const [stop] = useState(() => new AbortController());
@@ -112,7 +122,7 @@ export const ExportSheet = <Item extends StoredRecord>({
         />
         {scope === "category" && (
           <CategoryChips
-            categories={categories}
+            categories={offered}
             chosen={category}
             onChoose={setCategory}
           />

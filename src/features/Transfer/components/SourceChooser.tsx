@@ -18,6 +18,7 @@ type SourceChooserProps<Item extends StoredRecord> = {
   onUndone: () => void;
 };
 
+/** The first step of an import: a file, pasted text, or undoing the last one. */
 export const SourceChooser = <Item extends StoredRecord>({
   section,
   session,
