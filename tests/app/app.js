@@ -6,10 +6,16 @@ import {
   screen,
   userEvent,
 } from "@testing-library/react-native";
+import { Animated } from "react-native";
 import { App } from "@/app/App";
 import { SECTIONS } from "@/features/Settings/services/sections";
 import { useFeedback } from "@/utils/services/feedback";
 import { disk } from "../standIns/asyncStorage";
+
+// No native side runs a fade here, so a toast would stay transparent.
+const { timing } = Animated;
+Animated.timing = (value, config) =>
+  timing(value, { ...config, useNativeDriver: false });
 
 // Every test starts at 09:00 local time, on a clock that only it moves.
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 2, 1, 9) }));
@@ -46,6 +52,11 @@ export const restart = async () => {
 export const tap = async (name, role = "button") => {
   // fireEvent would wait for the handler, which may be waiting for a dialog.
   await userEvent.press(screen.getByRole(role, { name }));
+  await settle();
+};
+
+export const flip = async (name, isOn) => {
+  await fireEvent(screen.getByLabelText(name), "valueChange", isOn);
   await settle();
 };
 

@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { system } from "../standIns/notifications";
-import { fill, launch, restart, tap, wait } from "./app";
+import { fill, flip, launch, restart, tap, wait } from "./app";
 
 const timeToday = (minutes, seconds = 0) =>
   new Date(2027, 2, 1, 9, minutes, seconds).getTime();
@@ -61,5 +61,29 @@ test("without permission the editor warns, and the to-do is still saved", async 
   expect(screen.getByText(/^Notifications are off/)).toBeVisible();
   await tap("Save");
   expect(screen.getByText("Open: 1 · Total: 1")).toBeVisible();
+  expect(system.alarms.size).toBe(0);
+});
+
+test("each reminder choice sets the alarm that long before", async () => {
+  await addTodo("12:00");
+  for (const minutes of [0, 10, 30, 60, 120]) {
+    await tap(/^Call Ana/);
+    await tap(minutes ? `${minutes} min before` : "On time", "radio");
+    await tap("Save");
+    expect(
+      [...system.alarms.values()].map(({ trigger }) => trigger.date.getTime()),
+    ).toEqual([timeToday(180 - minutes)]);
+  }
+});
+
+test("the backup reminder is set monthly on the chosen day, and turned off", async () => {
+  await launch();
+  await tap("Settings", "tab");
+  await flip("Monthly backup reminder", true);
+  await tap("15", "radio");
+  expect([...system.alarms.values()]).toMatchObject([
+    { trigger: { type: "monthly", day: 15, hour: 10, minute: 0 } },
+  ]);
+  await flip("Monthly backup reminder", false);
   expect(system.alarms.size).toBe(0);
 });

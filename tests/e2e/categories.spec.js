@@ -17,7 +17,7 @@ test("a chip filters the list, and its category exports alone", async ({
   await app.choose("Vegetables · 1");
   await app.expectKeys(["carrot"]);
   await app.expectText("Keys: 4");
-  const file = await app.exportFile("One category (1)");
+  const file = await app.exportFile();
   expect(recordsOf(file)).toEqual([["carrot", "root", "Vegetables"]]);
 });
 
@@ -47,4 +47,14 @@ test("two categories merge, and Undo parts them again", async ({ app }) => {
   await app.tap("Undo");
   await expect(app.control("radio", "Vegetables · 1")).toBeVisible();
   await expect(app.control("radio", "Fruit · 3")).toBeVisible();
+});
+
+test("a file is imported into a chosen category, beside its entries", async ({
+  app,
+}) => {
+  await app.preview(table(["leek", "stem", "Soup"]));
+  await app.control("radio", "Vegetables", app.dialog).tap();
+  await app.confirm();
+  await app.choose("Vegetables · 2");
+  await app.expectKeys(["carrot", "leek"]);
 });

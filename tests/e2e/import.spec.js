@@ -119,3 +119,34 @@ test("a file that is not UTF-8 is refused, with the way out", async ({
   await app.preview(Buffer.from("café\tcoffee\n", "latin1"));
   await expect(app.dialog).toContainText("Save it again as UTF-8");
 });
+
+test("a choice for all replaces the choices of the rows in doubt, and no other", async ({
+  app,
+}) => {
+  await app.importText(table(["ant", "small"], ["bee", "busy"]));
+  const { text } = await app.exportFile();
+  await app.edit("ant", { Value: "mine" });
+  await app.preview(text.replace("busy", "idle"));
+  await app.choose("Keep mine", "ant");
+  await app.choose("Keep mine", "bee");
+  await app.choose("Use the file’s for all");
+  await app.confirm();
+  await app.expectRows({ ant: "small", bee: "busy" });
+});
+
+test("Continue is in view on a small phone, and a toast covers no row", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const keys = ["a", "b", "c", "d", "e", "f"];
+  await app.preview(table(...keys.map((key) => ["1", "n.", key, "x", "y"])));
+  await expect(app.button("Continue")).toBeInViewport({ ratio: 1 });
+  await app.choose("Column 3", "Key");
+  await app.choose("Column 4", "Value");
+  await app.answer("Continue");
+  await app.confirm();
+  const toast = await page.getByRole("status").boundingBox();
+  const list = await page.getByRole("list").boundingBox();
+  expect(list.y + list.height).toBeLessThanOrEqual(toast.y);
+});

@@ -59,3 +59,21 @@ test("text and Markdown files become one note each", async ({ app }) => {
   await app.row("Soup").tap();
   await expect(app.field("Body")).toHaveValue("# Soup\n\nBoil the water.");
 });
+
+test("notes are filed by category, and found by title, body or category", async ({
+  app,
+}) => {
+  await app.add({ Category: "School", Title: "Lab", Body: "goggles" });
+  await app.add({ Category: "Home", Title: "Shopping", Body: "milk" });
+  for (const [query, title] of [
+    ["lab", "Lab"],
+    ["milk", "Shopping"],
+    ["school", "Lab"],
+  ]) {
+    await app.search(query);
+    await app.expectKeys([title]);
+  }
+  await app.search("");
+  await app.choose("Home · 1");
+  await app.expectKeys(["Shopping"]);
+});

@@ -1,4 +1,4 @@
-const { expect, test } = require("./app");
+const { expect, recordsOf, table, test } = require("./app");
 
 test("a fresh install shows each empty state and a count of 0", async ({
   app,
@@ -50,4 +50,49 @@ test("a reminder whose time has passed is reported, and only the other one fires
   await expect(app.dialog).toContainText("In time");
   await app.answer("Close");
   await expect(app.dialog).toHaveCount(0);
+});
+
+test("every list tab has the same toolbar", async ({ app }) => {
+  const placesOn = async (tab) => {
+    await app.goTo(tab);
+    await expect(app.control("heading", tab)).toBeVisible();
+    const buttons = ["Add", "Import", "Export"].map((one) => app.button(one));
+    return Promise.all(
+      [app.field("Search"), ...buttons].map((one) => one.boundingBox()),
+    );
+  };
+  const first = await placesOn("Dictionary");
+  for (const tab of ["Memories", "To-do", "Notes"]) {
+    expect(await placesOn(tab)).toEqual(first);
+  }
+});
+
+test("memories of any date are imported, edited, found by a word and exported", async ({
+  app,
+}) => {
+  await app.goTo("Memories");
+  await app.importText(table(["0099-01-02", "Rome"], ["2999-12-31", "Mars"]));
+  await app.edit("2999-12-31", { Text: "Landing on Mars" });
+  await app.search("landing");
+  await app.expectKeys(["2999-12-31"]);
+  const lines = recordsOf(await app.exportFile());
+  expect(lines.map((cells) => cells.slice(0, 2))).toEqual([
+    ["2999-12-31", "Landing on Mars"],
+    ["0099-01-02", "Rome"],
+  ]);
+});
+
+test("to-dos are added in any order, and found by part of a date or a word", async ({
+  app,
+}) => {
+  await app.goTo("To-do");
+  await app.add({ Title: "Dentist", Date: "2090-03-01" });
+  await app.add({ Title: "Library", Date: "2020-07-14" });
+  await app.add({ Title: "Exam", Date: "2080-07-14" });
+  await app.expectKeys(["Library", "Exam", "Dentist"]);
+  await app.search("07-14");
+  await app.expectKeys(["Library", "Exam"]);
+  await app.search("dent");
+  await app.expectKeys(["Dentist"]);
+  await app.expectText("Open: 3 · Total: 3");
 });
