@@ -89,10 +89,12 @@ test("to-dos are added in any order, and found by part of a date or a word", asy
   await app.add({ Title: "Dentist", Date: "2090-03-01" });
   await app.add({ Title: "Library", Date: "2020-07-14" });
   await app.add({ Title: "Exam", Date: "2080-07-14" });
-  await app.expectKeys(["Library", "Exam", "Dentist"]);
+  // A row's first line is its checkbox.
+  const titles = async () => (await app.readRows()).map(([, title]) => title);
+  await expect.poll(titles).toEqual(["Library", "Exam", "Dentist"]);
   await app.search("07-14");
-  await app.expectKeys(["Library", "Exam"]);
+  await expect.poll(titles).toEqual(["Library", "Exam"]);
   await app.search("dent");
-  await app.expectKeys(["Dentist"]);
+  await expect.poll(titles).toEqual(["Dentist"]);
   await app.expectText("Open: 3 · Total: 3");
 });
