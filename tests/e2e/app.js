@@ -199,8 +199,9 @@ class App {
 
   async swipeLeft(row) {
     await row.tap({ trial: true });
-    const { y, height } = await row.boundingBox();
-    await this.drag({ x: 290, y: y + height / 2 }, { x: -200, y: 0 });
+    const { x, y, width, height } = await row.boundingBox();
+    const start = { x: x + width * 0.8, y: y + height / 2 };
+    await this.drag(start, { x: -width * 0.6, y: 0 });
   }
 }
 

@@ -36,6 +36,11 @@ const tourEntries = async (app, look) => {
   await look("move results");
   await app.answer("Cancel");
   await app.tap("Clear");
+  await expect(app.rows).toHaveCount(3);
+  await app.swipeLeft(app.row("apple"));
+  await look("swiped row");
+  await app.tap("Delete");
+  await app.answer("Cancel");
 
   await app.tap("Add");
   await app.tap("Save");
@@ -93,6 +98,9 @@ const tourSections = async (app, look) => {
 const tourSettings = async (app, look) => {
   await app.goTo("Settings");
   await look("settings");
+  await app.pick("Restore", { "words.txt": WORDS });
+  await look("notice");
+  await app.answer("OK");
   const { text } = await app.download("Full backup");
   await app.pick("Restore", { "backup.json": text });
   await app.choose("Replace");

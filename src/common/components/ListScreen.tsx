@@ -1,7 +1,7 @@
 import type { FlashListRef, ListRenderItem } from "@shopify/flash-list";
 import { type ReactNode, type RefObject, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, View } from "react-native";
+import { Platform, ScrollView, View } from "react-native";
 import { ActivityIndicator, Text } from "react-native-paper";
 import { CategoryChips } from "@/common/components/CategoryChips";
 import { LongList } from "@/common/components/LongList";
@@ -97,7 +97,10 @@ export const ListScreen = <
           />
         </View>
       ) : (
-        <View style={base.empty}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={base.empty}
+        >
           {list.isLoading ? (
             <ActivityIndicator aria-label={t("list.loading")} />
           ) : (
@@ -110,7 +113,7 @@ export const ListScreen = <
             )
           )}
           {!list.isLoading && noMatchAction}
-        </View>
+        </ScrollView>
       )}
       {transfer.sheet}
     </ScreenFrame>

@@ -2,9 +2,10 @@ import BottomSheet from "@gorhom/bottom-sheet";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ProgressBar, Text } from "react-native-paper";
+import { Text } from "react-native-paper";
 import { ActionButton } from "@/common/components/ActionButton";
 import { Overlay } from "@/common/components/Overlay";
+import { Progress, type ProgressProps } from "@/common/components/Progress";
 import { useClearance } from "@/common/hooks/useClearance";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
 import { useOverlayStyles } from "@/common/styles/useOverlayStyles";
@@ -13,7 +14,7 @@ type SheetProps = {
   title: string;
   onClose: () => void;
   actions?: ReactNode;
-  progress?: { label: string; fraction: number };
+  progress?: ProgressProps;
   children: ReactNode;
 };
 
@@ -57,17 +58,7 @@ export const Sheet = ({
           </View>
           <View style={base.fill}>{children}</View>
           <View style={styles.sheetEdge}>
-            {progress && (
-              <View>
-                <Text style={base.muted}>{progress.label}</Text>
-                <View>
-                  <ProgressBar
-                    aria-label={progress.label}
-                    animatedValue={progress.fraction}
-                  />
-                </View>
-              </View>
-            )}
+            {progress && <Progress {...progress} />}
             <View style={base.actions}>
               <ActionButton label={t("action.cancel")} onPress={onClose} />
               {actions}

@@ -1,10 +1,9 @@
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
-import { IconAction } from "@/common/components/ActionButton";
-import { Field } from "@/common/components/Field";
 import { Pills } from "@/common/components/Pills";
+import { SearchField } from "@/common/components/SearchField";
 import {
   ToolbarButtons,
   type ToolbarButtonsProps,
@@ -34,10 +33,13 @@ export const Toolbar = ({
   const base = useBaseStyles();
   const styles = useToolbarStyles();
   const [typed, setTyped] = useState("");
-  const handleType = (text: string) => {
-    setTyped(text);
-    onSearch(text);
-  };
+  const handleType = useCallback(
+    (text: string) => {
+      setTyped(text);
+      onSearch(text);
+    },
+    [onSearch],
+  );
   const needle = toNeedle(typed);
   const isTag = needle.startsWith("#");
   const tagCounts = useMemo(
@@ -61,26 +63,7 @@ export const Toolbar = ({
         </Text>
       </View>
       <View style={styles.controls}>
-        <View style={styles.search}>
-          <View style={base.fill}>
-            <Field
-              label={t("field.search")}
-              placeholder={t("field.search")}
-              value={typed}
-              onChangeText={handleType}
-              autoCapitalize="none"
-              autoCorrect={false}
-              returnKeyType="search"
-            />
-          </View>
-          {typed !== "" && (
-            <IconAction
-              label={t("action.clear")}
-              icon="close"
-              onPress={() => handleType("")}
-            />
-          )}
-        </View>
+        <SearchField typed={typed} onType={handleType} />
         <ToolbarButtons {...actions} />
       </View>
       {suggestions.length > 0 && (

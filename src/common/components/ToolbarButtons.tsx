@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "react-native-paper";
@@ -13,11 +14,11 @@ export type ToolbarButtonsProps = {
 };
 
 /** Add, Import and Export in one row: as icons where their labels do not fit. */
-export const ToolbarButtons = ({
+export const ToolbarButtons = memo(function ToolbarButtons({
   onAdd,
   onImport,
   onExport,
-}: ToolbarButtonsProps) => {
+}: ToolbarButtonsProps) {
   const { t } = useTranslation();
   const base = useBaseStyles();
   const styles = useToolbarStyles();
@@ -53,4 +54,4 @@ export const ToolbarButtons = ({
       ))}
     </View>
   );
-};
+});

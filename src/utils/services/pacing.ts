@@ -3,7 +3,7 @@ import type { Work } from "@/utils/functions/work";
 
 /** How long work may hold the thread before the screen gets its turn. */
 const SLICE_MS = 16;
-/** Drawing a progress bar after every slice would take as long as the work. */
+/** Drawing a progress bar after every slice would slow the work down. */
 const REPORT_MS = 100;
 
 export type Pacing = {

@@ -18,3 +18,18 @@ test("a category typed while the file is read again keeps the new options", asyn
     ],
   );
 });
+
+test("Confirm waits for a category that is still being typed", async () => {
+  await dictionary.open();
+  const session = createImportSession(dictionary);
+  await session.paste("cat\tpet\n");
+
+  const typing = ["P", "Pets"].map(session.setTargetCategory);
+  expect(await session.confirm()).toBe(false);
+  await Promise.all(typing);
+  expect(await session.confirm()).toBe(true);
+
+  expect(dictionary.useStore.getState().records).toMatchObject([
+    { key: "cat", category: "Pets" },
+  ]);
+});

@@ -31,6 +31,10 @@ export const DictionaryScreen = () => {
     ),
     [needle, open],
   );
+  const handleAdd = useCallback(
+    () => open("EntryEditor", { category }),
+    [open, category],
+  );
   const typedKey = list.query.trim();
   return (
     <ListScreen
@@ -41,7 +45,7 @@ export const DictionaryScreen = () => {
       listRef={listRef}
       tagged={list.records}
       count={t("dictionary.count", { total: list.records.length })}
-      onAdd={() => open("EntryEditor", { category })}
+      onAdd={handleAdd}
       tool={
         needle ? (
           <MoveResults entries={results} categories={list.categories} />

@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -15,6 +15,7 @@ import {
   findClash,
   rememberedCategory,
   saveEntry,
+  storedEntries,
 } from "@/features/Dictionary/services/store";
 import {
   createExport,
@@ -34,7 +35,8 @@ export const EntryEditor = ({
   const { t } = useTranslation();
   const base = useBaseStyles();
   const opened = useOpened(dictionary, params.id);
-  const { records } = dictionary.useStore();
+  // Only for hints. Following the store would draw the form again as it closes.
+  const [records, setRecords] = useState(storedEntries);
   const { form, control, leave, saveThen, handleSave } = useEditor<EntryForm>(
     {
       key: opened?.key ?? params.typedKey ?? "",
@@ -52,6 +54,7 @@ export const EntryEditor = ({
   const handleAddAnother = () =>
     saveThen((saved) => {
       showToast({ message: t("dictionary.saved", { key: saved.key.trim() }) });
+      setRecords(storedEntries);
       form.setFocus("key");
       form.reset({ key: "", value: "", category: saved.category });
     });

@@ -15,6 +15,9 @@ export type EntryForm = { key: string; value: string; category: string };
 
 export const dictionary = createSection(dictionaryFormat);
 
+export const storedEntries = (): readonly DictEntry[] =>
+  dictionary.useStore.getState().records;
+
 let lastCategory = DEFAULT_CATEGORY;
 
 /** The category of the word added last, which the next one starts with. */
@@ -35,11 +38,7 @@ export const saveEntry = async (
   form: EntryForm,
   opened: DictEntry | undefined,
 ): Promise<DictEntry | undefined> => {
-  const clash = findClash(
-    dictionary.useStore.getState().records,
-    form.key,
-    opened?.id,
-  );
+  const clash = findClash(storedEntries(), form.key, opened?.id);
   const isAllowed =
     !clash ||
     (await ask({

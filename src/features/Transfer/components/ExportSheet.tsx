@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { Text } from "react-native-paper";
+import { createStore } from "zustand";
 import { ActionButton } from "@/common/components/ActionButton";
 import { CategoryChips } from "@/common/components/CategoryChips";
 import { Pills } from "@/common/components/Pills";
@@ -42,7 +43,8 @@ export const ExportSheet = <Item extends StoredRecord>({
     () => sortBy(categories, ({ name }) => name !== list.category),
     [categories, list.category],
   );
-  const [fraction, setFraction] = useState<number>();
+  const [isWriting, setIsWriting] = useState(false);
+  const [fraction] = useState(() => createStore(() => 0));
   const [stop] = useState(() => new AbortController());
   useEffect(() => () => stop.abort(), [stop]);
   const totals = {
@@ -62,7 +64,8 @@ export const ExportSheet = <Item extends StoredRecord>({
     }));
 
   const handleExport = async (destination: Destination) => {
-    setFraction(0);
+    fraction.setState(0);
+    setIsWriting(true);
     const selection =
       scope === "search"
         ? { scope, records: results }
@@ -72,14 +75,14 @@ export const ExportSheet = <Item extends StoredRecord>({
     const isSent = await sendFile(
       createExport(section, selection, {
         signal: stop.signal,
-        onProgress: setFraction,
+        onProgress: (done) => fraction.setState(done),
       }),
       destination,
     );
     if (isSent) onClose();
-    else setFraction(undefined);
+    else setIsWriting(false);
   };
-  const isDisabled = fraction !== undefined || totals[scope] === 0;
+  const isDisabled = isWriting || totals[scope] === 0;
   return (
     <Sheet
       title={t("export.title", {
@@ -87,9 +90,7 @@ export const ExportSheet = <Item extends StoredRecord>({
       })}
       onClose={onClose}
       progress={
-        fraction === undefined
-          ? undefined
-          : { label: t("export.writing"), fraction }
+        isWriting ? { label: t("export.writing"), fraction } : undefined
       }
       actions={
         <>

@@ -22,12 +22,13 @@ export const ImportSheet = <Item extends StoredRecord>({
   onClose,
 }: ImportSheetProps<Item>) => {
   const { t } = useTranslation();
-  const { section, records, categories } = list;
+  const { section, records } = list;
+  // As they were on opening, or saving would draw the preview once more.
+  const [categories] = useState(list.categories);
   const [session] = useState(() => createImportSession(section));
   const { reading, plan, decisions, activity, targetCategory } = useStore(
     session.store,
   );
-  const progress = useStore(session.progress);
   const [isChoosingColumns, setIsChoosingColumns] = useState(false);
   useEffect(() => session.cancel, [session]);
   useEffect(() => session.refresh(), [session, records, activity]);
@@ -60,7 +61,10 @@ export const ImportSheet = <Item extends StoredRecord>({
       })}
       onClose={onClose}
       progress={
-        activity && { label: t(`import.${activity}`), fraction: progress }
+        activity && {
+          label: t(`import.${activity}`),
+          fraction: session.progress,
+        }
       }
       actions={
         plan &&

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import type { RecordList } from "@/common/hooks/useRecordList";
 import { ExportSheet } from "@/features/Transfer/components/ExportSheet";
 import { ImportSheet } from "@/features/Transfer/components/ImportSheet";
@@ -11,8 +11,8 @@ export const useTransferSheets = <Item extends StoredRecord>(
   const [shown, setShown] = useState<"import" | "export">();
   const handleClose = () => setShown(undefined);
   return {
-    onImport: () => setShown("import"),
-    onExport: () => setShown("export"),
+    onImport: useCallback(() => setShown("import"), []),
+    onExport: useCallback(() => setShown("export"), []),
     sheet:
       shown === "import" ? (
         <ImportSheet list={list} onClose={handleClose} />

@@ -32,6 +32,8 @@ export type ImportSession<Item extends StoredRecord> = ReturnType<
   typeof createImportSession<Item>
 >;
 
+const TYPING_PAUSE_MS = 200;
+
 const START = {
   sources: [],
   options: {},
@@ -49,7 +51,6 @@ export const createImportSession = <Item extends StoredRecord>(
 ) => {
   const { format } = section;
   const store = createStore<ImportState<Item>>(() => START);
-  // Apart from the state, so that the preview is not redrawn as the bar moves.
   const progress = createStore(() => 0);
   const { getState: get, setState: set } = store;
   let running = new AbortController();
@@ -125,9 +126,12 @@ export const createImportSession = <Item extends StoredRecord>(
       return preview();
     },
 
-    setTargetCategory: (targetCategory: string) => {
+    /** Plans once typing pauses. Until then there is nothing to confirm. */
+    setTargetCategory: async (targetCategory: string) => {
       set({ targetCategory });
-      return preview();
+      const { signal } = begin("reading");
+      await new Promise((resolve) => setTimeout(resolve, TYPING_PAUSE_MS));
+      if (!signal.aborted) await preview();
     },
 
     /** Brings the preview up to date with records that changed under it. */

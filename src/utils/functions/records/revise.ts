@@ -31,11 +31,15 @@ export function* applyRevision<Item extends StoredRecord>(
     each(removed, (item) => successors.set(item.id, null)),
   );
 
+  // For one edit, comparing every id is quicker than hashing every id.
+  const isBulk = successors.size > 1;
+  const [firstId] = successors.keys();
   const staying: Item[] = [];
   const moving = added.slice();
   const replaced: Item[] = [];
   const place = each(records, (record) => {
-    const successor = successors.get(record.id);
+    const successor =
+      isBulk || record.id === firstId ? successors.get(record.id) : undefined;
     if (successor === undefined) staying.push(record);
     else if (successor !== null) {
       replaced.push(record);

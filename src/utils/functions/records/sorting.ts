@@ -12,6 +12,9 @@ type Compare<Item> = (a: Item, b: Item) => number;
 const RUN_SIZE = 8192;
 /** Sorts before any letter, so that a key stands before its longer forms. */
 const BEFORE_INDEX = "\x01";
+const INDEX_DIGITS = 8;
+/** Added to each index, so that all have that many digits. */
+const INDEX_BASE = 10 ** (INDEX_DIGITS - 1);
 const MERGES_PER_STEP = 256;
 const SAMPLED_PAIRS = 64;
 
@@ -120,14 +123,14 @@ function* sortRoughly<Item>(
   for (let from = 0; from < items.length; from += RUN_SIZE) {
     const texts = items
       .slice(from, from + RUN_SIZE)
-      .map((item, at) => keyOf(item) + BEFORE_INDEX + (from + at));
+      .map((item, at) => keyOf(item) + BEFORE_INDEX + (INDEX_BASE + from + at));
     runs.push(foldAll(texts).sort());
     yield from / items.length / 2;
   }
   const merge = mergeRuns(runs, (a, b) => (a < b ? -1 : 1));
   const sorted = yield* stage(0.5, 1, merge);
   const toItem = (text: string) =>
-    items[Number(text.slice(text.lastIndexOf(BEFORE_INDEX) + 1))] as Item;
+    items[Number(text.slice(-INDEX_DIGITS)) - INDEX_BASE] as Item;
   return yield* stage(1, 1, mapEach(sorted, toItem));
 }
 
