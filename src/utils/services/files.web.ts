@@ -1,7 +1,23 @@
 import { getDocumentAsync } from "expo-document-picker";
+import { wholeCharacterAt } from "@/utils/functions/text";
+import type { Work } from "@/utils/functions/work";
 import type { FileService } from "@/utils/services/fileTypes";
+import { runPaced } from "@/utils/services/pacing";
 
 const DOWNLOAD_START_MS = 60_000;
+const CHARACTERS_PER_STEP = 250_000;
+
+/** In steps, since encoding a large file at once freezes the page. */
+function* toBlob(text: string, type: string): Work<Blob> {
+  const parts: Blob[] = [];
+  for (let from = 0; from < text.length;) {
+    const to = wholeCharacterAt(text, from + CHARACTERS_PER_STEP);
+    parts.push(new Blob([text.slice(from, to)]));
+    from = to;
+    yield from / text.length;
+  }
+  return new Blob(parts, { type });
+}
 
 export const files: FileService = {
   pick: async (canPickMany) => {
@@ -23,7 +39,7 @@ export const files: FileService = {
 
   share: async ({ name, text, mimeType }) => {
     const link = document.createElement("a");
-    link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+    link.href = URL.createObjectURL(await runPaced(toBlob(text, mimeType)));
     link.download = name;
     link.click();
     setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_MS);

@@ -26,6 +26,7 @@ export type Backup = AllRecords & { exportedAt: string };
 
 const HEADER = { format: "pk-backup", version: 1 } as const;
 const SECTIONS = ["dictionary", "memories", "todos", "notes"] as const;
+const RECORDS_PER_STEP = 256;
 
 /** The backup's JSON, with one record a line. */
 export function* writeBackup(backup: Backup): Work<string> {
@@ -33,10 +34,17 @@ export function* writeBackup(backup: Backup): Work<string> {
   const pieces = [JSON.stringify({ ...HEADER, exportedAt }).slice(0, -1)];
   for (const name of SECTIONS) {
     const records: readonly StoredRecord[] = backup[name];
-    const lines = yield* mapEach(records, (record) => JSON.stringify(record));
-    pieces.push(`,\n"${name}":[\n`, lines.join(",\n"), "\n]");
+    pieces.push(`,\n"${name}":[\n`);
+    for (let at = 0; at < records.length; at += RECORDS_PER_STEP) {
+      const some = records.slice(at, at + RECORDS_PER_STEP);
+      if (at > 0) pieces.push(",\n");
+      pieces.push(some.map((record) => JSON.stringify(record)).join(",\n"));
+      yield at / records.length;
+    }
+    pieces.push("\n]");
   }
-  return `${pieces.join("")}}\n`;
+  // Joined once, since each copy of a large backup holds the screen.
+  return pieces.concat("}\n").join("");
 }
 
 const text = (

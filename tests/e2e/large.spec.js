@@ -1,4 +1,4 @@
-const { expect, table, test } = require("./app");
+const { expect, recordsOf, table, test } = require("./app");
 
 const TOTAL = 25_000;
 const keyAt = (index) => `word${String(index).padStart(5, "0")}`;
@@ -28,4 +28,23 @@ test("a long list reaches its end, and stays there through an edit", async ({
   await expect.poll(() => app.readKeys()).toContain(keyAt(0));
   await scrollToEnd(app);
   expect(await app.rows.count()).toBeLessThan(60);
+});
+
+test("a large export and backup keep every character whole", async ({
+  app,
+}) => {
+  // Keys of odd and even length, so that some step ends inside a character.
+  const rows = Array.from({ length: 600 }, (_, at) => [
+    keyAt(at) + "x".repeat(at % 3),
+    "😀".repeat(2000),
+    "General",
+  ]);
+  await app.importText(table(...rows));
+  expect(recordsOf(await app.exportFile())).toEqual(rows);
+
+  await app.goTo("Settings");
+  const { dictionary } = JSON.parse((await app.download("Full backup")).text);
+  expect(
+    dictionary.map(({ key, value, category }) => [key, value, category]),
+  ).toEqual(rows);
 });
