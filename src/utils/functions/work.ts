@@ -42,8 +42,8 @@ export function* mapEach<Item, Result>(
   items: readonly Item[],
   convert: (item: Item, index: number) => Result,
 ): Work<Result[]> {
-  const results: Result[] = [];
-  yield* each(items, (item, index) => results.push(convert(item, index)));
+  const results = new Array<Result>(items.length);
+  yield* each(items, (item, index) => (results[index] = convert(item, index)));
   return results;
 }
 

@@ -53,14 +53,16 @@ export function* mergeSorted<Item>(
   second: readonly Item[],
   compare: Compare<Item>,
 ): Work<Item[]> {
+  // Filled by index, which is quicker than `push` in Hermes.
   const merged: Item[] = [];
+  let count = 0;
   let [source, other, from, otherFrom] = [first, second, 0, 0];
   let knownBefore = 0;
   const takeStretches = () => {
     for (let n = 0; n < MERGES_PER_STEP && from < source.length; n++) {
       const pivot = other[otherFrom] as Item;
       const end = gallop(source, from + knownBefore, pivot, compare);
-      while (from < end) merged.push(source[from++] as Item);
+      while (from < end) merged[count++] = source[from++] as Item;
       if (from === source.length) return;
       const drained = source;
       source = other;
@@ -72,7 +74,7 @@ export function* mergeSorted<Item>(
   };
   while (from < source.length && otherFrom < other.length) {
     takeStretches();
-    yield merged.length / (first.length + second.length);
+    yield count / (first.length + second.length);
   }
   return merged.concat(source.slice(from), other.slice(otherFrom));
 }

@@ -42,8 +42,10 @@ const IGNORED =
   "\u0640\u064b-\u065f\u0670\u200b-\u200f\ufe0f";
 // These marks spell another letter (й, ї, ў, が), which is put together again.
 const OWN_LETTER = "[иу]\u0306|і\u0308|[\u3041-\u30fe][\u3099\u309a]";
+const REPLACED = `[${IGNORED}${Object.keys(PLAIN_FORMS).join("")}]`;
+// The lookahead halves the time in Hermes, which tries each choice everywhere.
 const TO_REPLACE = new RegExp(
-  `[${IGNORED}${Object.keys(PLAIN_FORMS).join("")}]|${OWN_LETTER}`,
+  `(?=${BEYOND_ASCII.source})(?:${REPLACED}|${OWN_LETTER})`,
   "g",
 );
 

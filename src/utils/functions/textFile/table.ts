@@ -46,6 +46,10 @@ function* eachRow(
   }
 }
 
+/** Files that were joined end to end hold a byte-order mark at each joint. */
+const withoutJoints = (text: string): string =>
+  text.includes("\ufeff") ? text.replace(/(^|\n)\ufeff(?="?#!)/g, "$1") : text;
+
 const countLines = (text: string): number => {
   let count = 1;
   for (let at = 0; (at = text.indexOf("\n", at) + 1) > 0;) count++;
@@ -60,8 +64,7 @@ export function* readTable<Item extends StoredRecord>(
   if (BACKUP_START.test(fileText.slice(0, 100))) {
     throw new Refusal({ code: "isBackup" });
   }
-  // Files that were joined end to end hold a byte-order mark at each joint.
-  const text = withLineFeeds(fileText).replace(/(^|\n)\ufeff(?="?#!)/g, "$1");
+  const text = withoutJoints(withLineFeeds(fileText));
   const { body, anki, ...preamble } = readPreamble(text);
   const separator = preamble.separator ?? detectSeparator(body);
   const lineCount = countLines(body);
