@@ -13,7 +13,7 @@ import {
 import { type Problem, Refusal } from "@/utils/functions/problem";
 import type { StoredRecord } from "@/utils/functions/records/types";
 import { cleanAndTrim, cleanText } from "@/utils/functions/text";
-import { mapEach, stage, type Work } from "@/utils/functions/work";
+import { each, mapEach, stage, type Work } from "@/utils/functions/work";
 
 export type AllRecords = {
   dictionary: readonly DictEntry[];
@@ -26,7 +26,6 @@ export type Backup = AllRecords & { exportedAt: string };
 
 const HEADER = { format: "pk-backup", version: 1 } as const;
 const SECTIONS = ["dictionary", "memories", "todos", "notes"] as const;
-const RECORDS_PER_STEP = 256;
 
 /** The backup's JSON, with one record a line. */
 export function* writeBackup(backup: Backup): Work<string> {
@@ -35,12 +34,10 @@ export function* writeBackup(backup: Backup): Work<string> {
   for (const name of SECTIONS) {
     const records: readonly StoredRecord[] = backup[name];
     pieces.push(`,\n"${name}":[\n`);
-    for (let at = 0; at < records.length; at += RECORDS_PER_STEP) {
-      const some = records.slice(at, at + RECORDS_PER_STEP);
+    yield* each(records, (record, at) => {
       if (at > 0) pieces.push(",\n");
-      pieces.push(some.map((record) => JSON.stringify(record)).join(",\n"));
-      yield at / records.length;
-    }
+      pieces.push(JSON.stringify(record));
+    });
     pieces.push("\n]");
   }
   // Joined once, since each copy of a large backup holds the screen.

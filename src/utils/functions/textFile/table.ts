@@ -14,6 +14,7 @@ import {
 import { createRowReader } from "@/utils/functions/textFile/rows";
 import { detectSeparator } from "@/utils/functions/textFile/separator";
 import type { Cells, FileFormat, Line } from "@/utils/functions/textFile/types";
+import { BYTE_ORDER_MARK } from "@/utils/functions/textFile/write";
 import { stage, type Work } from "@/utils/functions/work";
 
 /** A file split into rows and cells, before any column has a meaning. */
@@ -48,7 +49,9 @@ function* eachRow(
 
 /** Files that were joined end to end hold a byte-order mark at each joint. */
 const withoutJoints = (text: string): string =>
-  text.includes("\ufeff") ? text.replace(/(^|\n)\ufeff(?="?#!)/g, "$1") : text;
+  text.includes(BYTE_ORDER_MARK)
+    ? text.replace(/(^|\n)\ufeff(?="?#!)/g, "$1")
+    : text;
 
 const countLines = (text: string): number => {
   let count = 1;
