@@ -31,22 +31,30 @@ const mayImportOnly = (folder, allowed) => ({
     (name) => `./${name}`,
   ),
   message:
-    "Imports run app → features → common and context → utils. Features may use Transfer; only Settings may use the others.",
+    "Imports run app → features → common → context → core → utils. Features may use Transfer; only Settings and Backup may use the others.",
 });
 
-const SHARED = ["common", "context", "utils"];
+/** Each may import those that follow it. */
+const LAYERS = ["app", "features", "common", "context", "core", "utils"];
+const below = (layer) => LAYERS.slice(LAYERS.indexOf(layer) + 1);
 const features = readdirSync(join(__dirname, "src/features"));
 const zones = [
-  mayImportOnly("utils", []),
-  mayImportOnly("common", SHARED),
-  mayImportOnly("context", SHARED),
-  ...features.map((name) =>
-    mayImportOnly(`features/${name}`, [
-      ...SHARED,
-      name === "Settings" ? "features" : "features/Transfer",
-    ]),
-  ),
-  mayImportOnly("app", [...SHARED, "features"]),
+  ...LAYERS.map((layer) => mayImportOnly(layer, below(layer))),
+  ...features
+    .filter((name) => name !== "Settings" && name !== "Backup")
+    .map((name) =>
+      mayImportOnly(`features/${name}`, [
+        ...below("features"),
+        "features/Transfer",
+      ]),
+    ),
+  mayImportOnly("cli", below("context")),
+];
+
+/** What would tie the engine to a screen or a device. */
+const NOT_IN_CORE = [
+  "^(react|zustand|expo|@react|@expo)",
+  "^@/utils/services/(?!(logger|pacing|storage/types)$)",
 ];
 
 module.exports = defineConfig([
@@ -59,6 +67,7 @@ module.exports = defineConfig([
       ...hookRules,
       // TypeScript checks this, and follows re-exports that the rule misses.
       "import/namespace": "off",
+      "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": ["error", { basePath: __dirname, zones }],
       "react-native/no-inline-styles": "error",
       "react-native/no-unused-styles": "error",
@@ -67,6 +76,15 @@ module.exports = defineConfig([
   {
     files: ["**/*.{ts,tsx}"],
     rules: { "@typescript-eslint/no-explicit-any": "error" },
+  },
+  {
+    files: ["src/{core,cli}/**"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        { patterns: NOT_IN_CORE.map((regex) => ({ regex })) },
+      ],
+    },
   },
   { files: ["src/**/*.tsx"], rules: { "react/jsx-no-literals": "error" } },
   {

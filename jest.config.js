@@ -17,6 +17,8 @@ const UNBUILT = [
   "dom-serializer",
   "entities",
   "diff",
+  "node-diff3",
+  "saxen",
 ];
 
 const shared = {
@@ -35,8 +37,15 @@ const phone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  transform: { "\\.mjs$": "babel-jest" },
   resolver: "react-native-reanimated/jest/resolver",
-  testMatch: testsIn("app", "utils/services"),
+  testMatch: testsIn(
+    "app",
+    "common",
+    "features",
+    "core/storage",
+    "utils/services",
+  ),
   setupFilesAfterEnv: ["<rootDir>/tests/setup.js"],
 });
 
@@ -50,7 +59,8 @@ module.exports = {
       displayName: "logic",
       testEnvironment: "node",
       transform: { "\\.[cm]?[jt]sx?$": "babel-jest" },
-      testMatch: testsIn("utils/functions", "features"),
+      testMatch: testsIn("cli", "core", "utils/functions"),
+      testPathIgnorePatterns: ["<rootDir>/tests/core/storage/"],
     },
     phone("ios"),
     phone("android"),

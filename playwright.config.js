@@ -2,7 +2,7 @@ const { existsSync } = require("node:fs");
 const { delimiter, join } = require("node:path");
 const { defineConfig } = require("@playwright/test");
 
-const PORT = 8419;
+const PORT = Number(process.env.TEST_PORT ?? 8419);
 
 /** Where none is found, Playwright falls back on its own download. */
 const findChromium = () =>
@@ -35,7 +35,7 @@ module.exports = defineConfig({
     },
   },
   webServer: {
-    command: `node build/serve.cjs --port ${PORT}`,
+    command: `node build/command.cjs --port ${PORT}`,
     port: PORT,
   },
 });

@@ -2,4 +2,4 @@ const { bundle } = require("./bundle.cjs");
 const { runTool } = require("./run.cjs");
 
 runTool("expo", ["export", "--platform", "web", "--output-dir", "dist"]);
-bundle("serve");
+bundle();

@@ -14,10 +14,10 @@ const writeWhole = (path, content) => {
   renameSync(`${path}.${process.pid}`, path);
 };
 
-/** Bundles `src/cli/<name>.ts` for Node if its sources changed; gives its path. */
-const bundle = (name) => {
-  const output = `build/${name}.cjs`;
-  const inputList = join(root, `build/${name}.inputs.json`);
+/** Bundles the terminal command for Node if its sources changed; gives its path. */
+const bundle = () => {
+  const output = "build/command.cjs";
+  const inputList = join(root, "build/command.inputs.json");
   const isCurrent =
     existsSync(inputList) &&
     JSON.parse(readFileSync(inputList, "utf8")).every(
@@ -26,7 +26,7 @@ const bundle = (name) => {
   if (!isCurrent) {
     const { outputFiles, metafile } = require("esbuild").buildSync({
       absWorkingDir: root,
-      entryPoints: [`src/cli/${name}.ts`],
+      entryPoints: ["src/cli/main.ts"],
       banner: { js: "#!/usr/bin/env node" },
       platform: "node",
       bundle: true,

@@ -4,13 +4,13 @@ import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { useFonts } from "expo-font";
 import { getLocales } from "expo-localization";
 import { StatusBar } from "expo-status-bar";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { CrashBoundary } from "@/app/CrashBoundary";
-import { RootStack } from "@/app/RootStack";
 import { launch } from "@/app/launch";
+import { RootStack } from "@/app/RootStack";
 import { FeedbackHost } from "@/common/components/FeedbackHost";
 import { Providers } from "@/context/Providers";
-import { preparePage } from "@/utils/services/page";
+import { preparePage } from "@/utils/services/browser/page";
 import { chooseLanguage, i18n } from "@/utils/translates/i18n";
 
 const FONT_FILES = {
@@ -25,20 +25,26 @@ const language = chooseLanguage(
 void i18n.changeLanguage(language);
 preparePage(language);
 
-export const App = () => {
-  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+/** A failed launch shows the crash screen, whose Try again launches anew. */
+const LaunchedApp = () => {
+  const [failure, setFailure] = useState<Error>();
   useEffect(() => {
-    const launched = launch();
-    return () => void launched.then((stop) => stop());
+    const launched = launch().catch((cause: unknown) =>
+      setFailure(new Error("The launch failed.", { cause })),
+    );
+    return () => void launched.then((stop) => stop?.());
   }, []);
-  if (!areFontsLoaded && !fontError) return null;
-  return (
-    <Providers>
-      <StatusBar style="auto" />
-      <CrashBoundary>
-        <RootStack />
-      </CrashBoundary>
-      <FeedbackHost />
-    </Providers>
-  );
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  if (failure) throw failure;
+  return areFontsLoaded || fontError ? <RootStack /> : null;
 };
+
+export const App = () => (
+  <Providers>
+    <StatusBar style="auto" />
+    <CrashBoundary>
+      <LaunchedApp />
+    </CrashBoundary>
+    <FeedbackHost />
+  </Providers>
+);

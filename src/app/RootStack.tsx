@@ -8,20 +8,20 @@ import { useEffect, useMemo, useState } from "react";
 import { View } from "react-native";
 import { Tabs } from "@/app/Tabs";
 import { useOverlays } from "@/common/components/Overlay";
+import { findRecord } from "@/common/services/section/actions";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
-import { useLook } from "@/context/LookProvider";
+import { useAppearance } from "@/context/AppearanceProvider";
+import { todoIdOf } from "@/core/sections/todo";
+import { BACKUP_REMINDER_ID } from "@/features/Backup/services/backup";
 import { EntryEditor } from "@/features/Dictionary/screens/EntryEditor";
 import { MemoryEditor } from "@/features/Memories/screens/MemoryEditor";
 import { NoteEditor } from "@/features/Notes/screens/NoteEditor";
 import { CategoryEditor } from "@/features/Settings/screens/CategoryEditor";
-import { BACKUP_REMINDER_ID } from "@/features/Settings/services/backup";
 import { TodoEditor } from "@/features/Todos/screens/TodoEditor";
 import { todos } from "@/features/Todos/services/store";
-import { todoIdOf } from "@/features/Todos/services/todo";
 import type { Routes } from "@/utils/constants/routes";
-import { notifier } from "@/utils/services/notifier";
-import { coveredProps } from "@/utils/services/page";
-import { findRecord } from "@/utils/services/section/actions";
+import { coveredProps } from "@/utils/services/browser/page";
+import { notifier } from "@/utils/services/notifier/notifier";
 
 const Stack = createNativeStackNavigator<Routes>();
 const navigation = createNavigationContainerRef<Routes>();
@@ -40,7 +40,7 @@ const openReminder = (notificationId: string) => {
 /** The tabs and the editors that cover them. A tapped reminder opens its screen. */
 export const RootStack = () => {
   const base = useBaseStyles();
-  const { colors, isDark } = useLook();
+  const { colors, isDark } = useAppearance();
   const isCovered = useOverlays(({ ids }) => ids.length > 0);
   const [isReady, setIsReady] = useState(false);
   const areTodosLoaded = todos.useStore(({ status }) => status !== "loading");

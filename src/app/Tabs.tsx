@@ -7,7 +7,7 @@ import { Pressable, useWindowDimensions, type ViewStyle } from "react-native";
 import { BottomNavigation, Icon, Text } from "react-native-paper";
 import { useTabStyles } from "@/app/useTabStyles";
 import { ScreenToast } from "@/common/components/ScreenToast";
-import { useLook } from "@/context/LookProvider";
+import { useAppearance } from "@/context/AppearanceProvider";
 import { DictionaryScreen } from "@/features/Dictionary/screens/DictionaryScreen";
 import { MemoriesScreen } from "@/features/Memories/screens/MemoriesScreen";
 import { NotesScreen } from "@/features/Notes/screens/NotesScreen";
@@ -40,7 +40,7 @@ const tabOf = (route: { name: string }) =>
 const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
   const { t } = useTranslation();
   const styles = useTabStyles();
-  const { colors } = useLook();
+  const { colors } = useAppearance();
   const hasLabels = useWindowDimensions().width >= LABELLED_WIDTH;
   return (
     <BottomNavigation.Bar

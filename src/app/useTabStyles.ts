@@ -1,9 +1,9 @@
 import { StyleSheet } from "react-native";
-import { defineSheet } from "@/common/styles/defineSheet";
+import { createStyleHook } from "@/common/styles/createStyleHook";
 import { FONT } from "@/utils/constants/fonts";
 
 /** For the tab bar. */
-export const useTabStyles = defineSheet(({ colors, isNarrow }) =>
+export const useTabStyles = createStyleHook(({ colors, isNarrow }) =>
   StyleSheet.create({
     bar: { backgroundColor: colors.tabBar },
     indicator: { backgroundColor: "#0f172a55" },

@@ -1,100 +1,89 @@
 import { readFileSync, statSync, writeFileSync } from "node:fs";
-import { basename } from "node:path";
+import { basename, extname } from "node:path";
 import { parseArgs } from "node:util";
-import { dictionaryFormat } from "@/features/Dictionary/services/entry";
-import { memoriesFormat } from "@/features/Memories/services/memory";
-import { notesFormat } from "@/features/Notes/services/note";
-import { todosFormat } from "@/features/Todos/services/todoFile";
-import { localDayAndTime } from "@/utils/functions/dates";
-import { Refusal } from "@/utils/functions/problem";
-import { applyRevision } from "@/utils/functions/records/revise";
-import type { StoredRecord } from "@/utils/functions/records/types";
-import { toRevision } from "@/utils/functions/textFile/decide";
-import { checkFileSize, decodeFile } from "@/utils/functions/textFile/decode";
 import {
-  type ColumnChoice,
-  isComplete,
-} from "@/utils/functions/textFile/layout";
-import { planImport } from "@/utils/functions/textFile/plan";
-import { readSources } from "@/utils/functions/textFile/read";
-import type { FileFormat } from "@/utils/functions/textFile/types";
-import { writeFile } from "@/utils/functions/textFile/write";
+  describeNeededChoice,
+  READ_FLAGS,
+  READ_USAGE,
+  type ReadFlags,
+  toReadOptions,
+} from "@/cli/readOptions";
+import { exportRecords } from "@/core/exporting";
+import { checkSourceSizes } from "@/core/formats/sourceSizes";
+import type { ReadOptions } from "@/core/formats/types";
+import { confirmImport, openImport } from "@/core/importing";
+import type { PlanContext } from "@/core/merge/plan";
+import { nextStamp } from "@/core/records/identity";
+import type { StoredRecord } from "@/core/records/types";
+import { dictionaryDefinition } from "@/core/sections/dictionaryDefinition";
+import { memoriesDefinition } from "@/core/sections/memoriesDefinition";
+import { notesDefinition } from "@/core/sections/notesDefinition";
+import { todosDefinition } from "@/core/sections/todosDefinition";
+import type { FileKindName, SectionDefinition } from "@/core/sections/types";
+import { localDayAndTime } from "@/utils/functions/dates";
 import { finish } from "@/utils/functions/work";
-import { createIdSource, nextStamp } from "@/utils/services/identity";
 import { describeProblem } from "@/utils/translates/i18n";
 
-const USAGE =
-  "Usage: check-file dictionary|notes|memories|todos FILE [--onto FILE] [--columns 3,4] [--export FILE]";
+export const CHECK_FILE_USAGE = `Usage: personal-diary-todo check-file dictionary|notes|memories|todos FILE [--onto FILE] ${READ_USAGE} [--export FILE]`;
 
-type Options = { onto?: string; columns?: string; export?: string };
+const KINDS_BY_EXTENSION: Record<string, FileKindName> = {
+  ".xlsx": "workbook",
+  ".zip": "documents",
+};
+
+type Flags = ReadFlags & { onto?: string; export?: string };
 
 /** Imports a file as the app does, with the file's side of every choice. */
 const importFile = <Item extends StoredRecord>(
-  format: FileFormat<Item>,
+  definition: SectionDefinition<Item>,
   path: string,
-  stored: readonly Item[],
-  columns?: ColumnChoice,
+  options: ReadOptions,
+  context: PlanContext<Item>,
 ) => {
-  checkFileSize(statSync(path).size);
-  const source = { name: basename(path), text: decodeFile(readFileSync(path)) };
-  const { checked, tabular } = finish(
-    readSources([source], format, { columns }),
-  );
-  if (!checked) {
-    const order = format.columns.map(({ name }) => name).join(", ");
-    throw new Error(
-      `The file's columns are not clear. Say which are ${order} with --columns, counting from 1.`,
-    );
-  }
-  const { exports } = tabular?.table ?? {};
-  const plan = finish(
-    planImport(checked, format, { records: stored, exports }),
-  );
-  const stamp = nextStamp();
-  const revision = finish(
-    toRevision(plan, { forAll: "file" }, format, stamp, createIdSource(stamp)),
-  );
-  return { plan, ...finish(applyRevision(stored, revision, format.rules)) };
+  const name = basename(path);
+  const { size, mtimeMs: modifiedAt } = statSync(path);
+  checkSourceSizes([{ name, size }], definition);
+  const preview = openImport(definition, [
+    { name, modifiedAt, bytes: readFileSync(path) },
+  ]);
+  const { reading, plan } = finish(preview(options, context));
+  if (!plan) throw new Error(describeNeededChoice(definition, reading));
+  return {
+    plan,
+    ...finish(confirmImport(definition, plan, { forAll: "file" }, nextStamp())),
+  };
 };
 
-const parseColumns = <Item extends StoredRecord>(
-  { columns }: FileFormat<Item>,
-  option: string,
-): ColumnChoice => {
-  const choice = option
-    .split(",")
-    .map((number) => (number.trim() === "" ? undefined : Number(number) - 1));
-  const isValid =
-    choice.length <= columns.length &&
-    choice.every(
-      (at) => at === undefined || (Number.isInteger(at) && at >= 0),
-    ) &&
-    isComplete(choice, columns);
-  if (isValid) return choice;
-  const order = columns.map(({ name }) => name).join(",");
-  throw new Error(
-    `--columns takes a different number from 1 up for each of ${order}.`,
+const exportFile = <Item extends StoredRecord>(
+  definition: SectionDefinition<Item>,
+  path: string,
+  records: readonly Item[],
+) => {
+  const extension = extname(path).toLowerCase();
+  const kind = KINDS_BY_EXTENSION[extension] ?? "text";
+  if (!definition.fileKinds.includes(kind)) {
+    throw new Error(`There is no ${extension} export of ${definition.name}.`);
+  }
+  const mark = { exportedAt: nextStamp(), scope: "all" } as const;
+  writeFileSync(
+    path,
+    finish(exportRecords(definition, records, mark, kind)).content,
   );
 };
 
 const check = <Item extends StoredRecord>(
-  format: FileFormat<Item>,
+  definition: SectionDefinition<Item>,
   path: string,
-  options: Options,
-  toPrinted: (record: Item) => unknown[] = format.toCells,
+  flags: Flags,
+  toPrinted: (record: Item) => unknown[] = definition.toCells,
 ) => {
-  const stored = options.onto
-    ? importFile(format, options.onto, []).records
-    : [];
-  const columns =
-    options.columns === undefined
-      ? undefined
-      : parseColumns(format, options.columns);
-  const { plan, records } = importFile(format, path, stored, columns);
-  if (options.export) {
-    const made = { exportedAt: nextStamp(), scope: "all" } as const;
-    writeFileSync(options.export, finish(writeFile(format, records, made)));
-  }
+  const options = toReadOptions(definition, flags);
+  const empty = { records: [] };
+  const held = flags.onto
+    ? importFile(definition, flags.onto, {}, empty)
+    : empty;
+  const { plan, records } = importFile(definition, path, options, held);
+  if (flags.export) exportFile(definition, flags.export, records);
   return {
     new: plan.added.length,
     overwrite: plan.overwrites.length,
@@ -108,42 +97,31 @@ const check = <Item extends StoredRecord>(
   };
 };
 
-const run = () => {
+/** What importing a file would do. Throws if it is refused or needs a choice. */
+export const checkFile = (args: string[]) => {
   const text = { type: "string" } as const;
   const { positionals, values } = parseArgs({
+    args,
     allowPositionals: true,
-    options: { onto: text, columns: text, export: text },
+    options: { ...READ_FLAGS, onto: text, export: text },
   });
   const [section, path] = positionals;
-  if (!path || positionals.length > 2) throw new Error(USAGE);
+  if (!path || positionals.length > 2) throw new Error(CHECK_FILE_USAGE);
   switch (section) {
     case "dictionary":
-      return check(dictionaryFormat, path, values);
+      return check(dictionaryDefinition, path, values);
     case "notes":
-      return check(notesFormat, path, values);
+      return check(notesDefinition, path, values);
     case "memories":
-      return check(memoriesFormat, path, values);
+      return check(memoriesDefinition, path, values);
     case "todos":
-      return check(todosFormat, path, values, (todo) => [
+      return check(todosDefinition, path, values, (todo) => [
         localDayAndTime(todo.due),
         todo.title,
         todo.reminderOffsetMin,
         todo.status === "done",
       ]);
     default:
-      throw new Error(USAGE);
+      throw new Error(CHECK_FILE_USAGE);
   }
 };
-
-// A reader such as `head` may stop before the output ends.
-process.stdout.on("error", () => undefined);
-try {
-  process.stdout.write(`${JSON.stringify(run())}\n`);
-} catch (error) {
-  const message =
-    error instanceof Refusal
-      ? describeProblem(error.problem)
-      : (error as Error).message;
-  process.stderr.write(`${message}\n`);
-  process.exitCode = 1;
-}

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { LookProvider } from "@/context/LookProvider";
+import { AppearanceProvider } from "@/context/AppearanceProvider";
 import { i18n } from "@/utils/translates/i18n";
 
 type ProvidersProps = { children: ReactNode };
@@ -14,7 +14,7 @@ export const Providers = ({ children }: ProvidersProps) => (
     <SafeAreaProvider>
       <KeyboardProvider>
         <I18nextProvider i18n={i18n}>
-          <LookProvider>{children}</LookProvider>
+          <AppearanceProvider>{children}</AppearanceProvider>
         </I18nextProvider>
       </KeyboardProvider>
     </SafeAreaProvider>

@@ -8,7 +8,7 @@ import {
 } from "@testing-library/react-native";
 import { Animated } from "react-native";
 import { App } from "@/app/App";
-import { SECTIONS } from "@/features/Settings/services/sections";
+import { SECTIONS } from "@/features/Backup/services/sections";
 import { useFeedback } from "@/utils/services/feedback";
 import { disk } from "../standIns/asyncStorage";
 

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
-import { fitOf } from "@/context/fit";
+import { breakpointsOf } from "@/context/breakpoints";
 import { add, launch, rows, tap } from "./app";
 
 const phoneAt = (fontScale) => ({
@@ -21,7 +21,7 @@ test.each([
   [1.5, { isNarrow: true, isCramped: true, isShort: false, columns: 1 }],
   [2, { isNarrow: true, isCramped: true, isShort: true, columns: 1 }],
 ])("a phone's layout follows a font scale of %d", (fontScale, fit) => {
-  expect(fitOf(phoneAt(fontScale))).toEqual(fit);
+  expect(breakpointsOf(phoneAt(fontScale))).toEqual(fit);
 });
 
 test("at the usual size, the toolbar's buttons show their labels", async () => {

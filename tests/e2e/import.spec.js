@@ -120,7 +120,7 @@ test("a file that is not UTF-8 is refused, with the way out", async ({
   await expect(app.dialog).toContainText("Save it again as UTF-8");
 });
 
-test("a choice for all replaces the choices of the rows in doubt, and no other", async ({
+test("a choice for all replaces the choices of the rows in conflict, and no other", async ({
   app,
 }) => {
   await app.importText(table(["ant", "small"], ["bee", "busy"]));

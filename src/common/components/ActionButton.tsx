@@ -1,6 +1,6 @@
 import { Button, IconButton, Text, TouchableRipple } from "react-native-paper";
 import { useControlStyles } from "@/common/styles/useControlStyles";
-import { useLook } from "@/context/LookProvider";
+import { useAppearance } from "@/context/AppearanceProvider";
 
 type ActionButtonProps = {
   label: string;
@@ -21,7 +21,7 @@ const WrappingButton = ({
   isDestructive,
 }: ActionButtonProps) => {
   const styles = useControlStyles();
-  const { colors } = useLook();
+  const { colors } = useAppearance();
   const inks = {
     text: colors.primary,
     outlined: colors.primary,
@@ -57,7 +57,7 @@ const OneLineButton = ({
   isTight,
 }: ActionButtonProps) => {
   const styles = useControlStyles();
-  const { colors } = useLook();
+  const { colors } = useAppearance();
   return (
     <Button
       accessibilityLabel={label}
@@ -79,7 +79,7 @@ const OneLineButton = ({
 
 /** A labelled button, at least 48 high, whose label is never cut. */
 export const ActionButton = (props: ActionButtonProps) =>
-  useLook().isCramped ? (
+  useAppearance().isCramped ? (
     <WrappingButton {...props} />
   ) : (
     <OneLineButton {...props} />

@@ -2,9 +2,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
 import { SwitchRow } from "@/common/components/SwitchRow";
+import { requestCalendarAccess } from "@/common/services/section/calendarLink";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
-import { calendar } from "@/utils/services/calendar";
-import { requestCalendarAccess } from "@/utils/services/section/calendarLink";
+import { calendar } from "@/utils/services/calendar/calendar";
 
 type CalendarToggleProps = { isOn: boolean; onChange: (isOn: boolean) => void };
 

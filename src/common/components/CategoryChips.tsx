@@ -5,9 +5,9 @@ import { IconAction } from "@/common/components/ActionButton";
 import { Field } from "@/common/components/Field";
 import { Pills } from "@/common/components/Pills";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
-import type { CategoryCount } from "@/utils/functions/categories";
-import { fold } from "@/utils/functions/search/fold";
-import { toNeedle } from "@/utils/functions/search/search";
+import type { CategoryCount } from "@/core/records/categories";
+import { fold } from "@/core/search/fold";
+import { toNeedle } from "@/core/search/search";
 
 type CategoryChipsProps = {
   categories: readonly CategoryCount[];

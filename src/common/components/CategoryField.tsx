@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Field, type FieldProps } from "@/common/components/Field";
 import { Pills } from "@/common/components/Pills";
-import type { CategoryCount } from "@/utils/functions/categories";
+import type { CategoryCount } from "@/core/records/categories";
 
 type CategoryFieldProps = FieldProps & {
   categories: readonly CategoryCount[];

@@ -10,9 +10,9 @@ import { ScreenFrame } from "@/common/components/ScreenFrame";
 import { ScreenToast } from "@/common/components/ScreenToast";
 import { useClearance } from "@/common/hooks/useClearance";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
-import { useLook } from "@/context/LookProvider";
+import { useAppearance } from "@/context/AppearanceProvider";
+import { captureScreenBack } from "@/utils/services/browser/page";
 import { hideToast, useFeedback } from "@/utils/services/feedback";
-import { captureScreenBack } from "@/utils/services/page";
 
 type EditorScreenProps = {
   title: string;
@@ -33,7 +33,7 @@ export const EditorScreen = ({
   const { t } = useTranslation();
   const base = useBaseStyles();
   const navigation = useNavigation();
-  const { isCramped } = useLook();
+  const { isCramped } = useAppearance();
   const clearance = useClearance();
   const hasToast = useFeedback(({ toast }) => !!toast);
   const { bottom } = useSafeAreaInsets();

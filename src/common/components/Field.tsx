@@ -3,7 +3,7 @@ import { Text, TextInput, type TextInputProps } from "react-native-paper";
 import { directionOf } from "@/common/styles/direction";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
 import { useControlStyles } from "@/common/styles/useControlStyles";
-import { useLook } from "@/context/LookProvider";
+import { useAppearance } from "@/context/AppearanceProvider";
 
 export type FieldProps = Omit<TextInputProps, "error" | "label" | "ref"> & {
   label: string;
@@ -24,7 +24,7 @@ export const Field = ({
   const styles = useControlStyles();
   const base = useBaseStyles();
   // A label in the outline has one low line, which large text overflows.
-  const { isCramped } = useLook();
+  const { isCramped } = useAppearance();
   return (
     <View style={styles.field}>
       {isCramped && props.placeholder !== label && (

@@ -6,7 +6,7 @@ import {
 } from "react-hook-form";
 import { CategoryField } from "@/common/components/CategoryField";
 import { Field, type FieldProps } from "@/common/components/Field";
-import type { CategoryCount } from "@/utils/functions/categories";
+import type { CategoryCount } from "@/core/records/categories";
 import type { Problem } from "@/utils/functions/problem";
 import { cleanAndTrim } from "@/utils/functions/text";
 import { describeProblem } from "@/utils/translates/i18n";

@@ -9,7 +9,7 @@ import { ScreenFrame } from "@/common/components/ScreenFrame";
 import { Toolbar, type ToolbarProps } from "@/common/components/Toolbar";
 import type { RecordList } from "@/common/hooks/useRecordList";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
-import type { StoredRecord } from "@/utils/functions/records/types";
+import type { StoredRecord } from "@/core/records/types";
 
 type ListScreenProps<Item extends StoredRecord, Row> = Pick<
   ToolbarProps,
@@ -50,7 +50,7 @@ export const ListScreen = <
   const base = useBaseStyles();
   const ownRef = useRef<FlashListRef<Row>>(null);
   const ref = listRef ?? ownRef;
-  const { name } = list.section.format.rules;
+  const { name } = list.section.definition;
   useEffect(
     () => ref.current?.scrollToOffset({ offset: 0, animated: false }),
     [ref, list.needle, list.category],

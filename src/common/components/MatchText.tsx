@@ -2,7 +2,7 @@ import type { StyleProp, TextStyle } from "react-native";
 import { Text } from "react-native-paper";
 import { directionOf } from "@/common/styles/direction";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
-import { excerptAround } from "@/utils/functions/search/excerpt";
+import { excerptAround } from "@/core/search/excerpt";
 import { firstLine } from "@/utils/functions/text";
 
 type MatchTextProps = {

@@ -5,12 +5,13 @@ import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { ActionButton } from "@/common/components/ActionButton";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
-import { notifier } from "@/utils/services/notifier";
+import { logAs } from "@/utils/services/logger";
+import { notifier } from "@/utils/services/notifier/notifier";
 import {
   refreshReminderPermission,
   requestReminderPermission,
   useReminderPermission,
-} from "@/utils/services/reminders";
+} from "@/utils/services/notifier/reminders";
 
 /** Asks for permission once a reminder is chosen, and says what would stop it. */
 export const ReminderWarning = () => {
@@ -25,7 +26,7 @@ export const ReminderWarning = () => {
     (isGranted
       ? notifier.requestExactTiming().then(refreshReminderPermission)
       : openSettings()
-    ).catch(() => undefined);
+    ).catch(logAs("open system settings"));
   return (
     <View style={base.card}>
       <Text role="alert" style={base.error}>

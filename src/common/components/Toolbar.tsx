@@ -10,8 +10,8 @@ import {
 } from "@/common/components/ToolbarButtons";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
 import { useToolbarStyles } from "@/common/styles/useToolbarStyles";
-import { toNeedle } from "@/utils/functions/search/search";
-import { countTags } from "@/utils/functions/search/tagCounts";
+import { toNeedle } from "@/core/search/search";
+import { countTags } from "@/core/search/tagCounts";
 
 export type ToolbarProps = ToolbarButtonsProps & {
   title: string;

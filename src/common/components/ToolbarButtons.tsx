@@ -5,7 +5,7 @@ import { IconButton } from "react-native-paper";
 import { ActionButton } from "@/common/components/ActionButton";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
 import { useToolbarStyles } from "@/common/styles/useToolbarStyles";
-import { useLook } from "@/context/LookProvider";
+import { useAppearance } from "@/context/AppearanceProvider";
 
 export type ToolbarButtonsProps = {
   onAdd: () => void;
@@ -22,7 +22,7 @@ export const ToolbarButtons = memo(function ToolbarButtons({
   const { t } = useTranslation();
   const base = useBaseStyles();
   const styles = useToolbarStyles();
-  const { colors, isNarrow, isCramped, isShort } = useLook();
+  const { colors, isNarrow, isCramped, isShort } = useAppearance();
   const buttons = [
     { label: t("action.add"), icon: "plus", isMain: true, onPress: onAdd },
     { label: t("action.import"), icon: "tray-arrow-down", onPress: onImport },

@@ -9,7 +9,7 @@ import { View } from "react-native";
 import { FormField } from "@/common/components/FormField";
 import { PickerButton } from "@/common/components/PickerButton";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
-import { useLook } from "@/context/LookProvider";
+import { useAppearance } from "@/context/AppearanceProvider";
 import { checkDay, checkTime } from "@/utils/functions/dates";
 
 type WhenFieldProps<Form extends FieldValues> = {
@@ -28,7 +28,7 @@ export const WhenField = <Form extends FieldValues>({
 }: WhenFieldProps<Form>) => {
   const { t } = useTranslation();
   const base = useBaseStyles();
-  const { isCramped } = useLook();
+  const { isCramped } = useAppearance();
   const value = useWatch({ control, name }) as string;
   return (
     <View style={!isCramped && base.row}>

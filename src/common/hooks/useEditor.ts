@@ -2,11 +2,11 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import { type DefaultValues, type FieldValues, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import type { StoredRecord } from "@/utils/functions/records/types";
+import { findRecord } from "@/common/services/section/actions";
+import type { Section } from "@/common/services/section/createSection";
+import type { StoredRecord } from "@/core/records/types";
+import { warnBeforeClosing } from "@/utils/services/browser/page";
 import { ask } from "@/utils/services/feedback";
-import { warnBeforeClosing } from "@/utils/services/page";
-import { findRecord } from "@/utils/services/section/actions";
-import type { Section } from "@/utils/services/section/createSection";
 
 /** Makes a value that a picker or toggle sets count as an edit. */
 export const AS_TYPED = { shouldDirty: true, shouldValidate: true };
@@ -57,7 +57,7 @@ export const useEditor = <Form extends FieldValues>(
 };
 
 /** The record as it was when its editor opened. */
-export const useOpened = <Item extends StoredRecord>(
+export const useEditedRecord = <Item extends StoredRecord>(
   section: Section<Item>,
   id: string | undefined,
 ) => useState(() => findRecord(section.useStore.getState().records, id))[0];

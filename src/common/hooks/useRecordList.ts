@@ -1,13 +1,10 @@
 import debounce from "lodash/debounce";
 import { useEffect, useMemo, useState } from "react";
 import { useSearchIndex } from "@/common/hooks/useSearchIndex";
-import {
-  type Categorised,
-  countCategories,
-} from "@/utils/functions/categories";
-import type { StoredRecord } from "@/utils/functions/records/types";
-import { search, toNeedle } from "@/utils/functions/search/search";
-import type { Section } from "@/utils/services/section/createSection";
+import type { Section } from "@/common/services/section/createSection";
+import { type Categorised, countCategories } from "@/core/records/categories";
+import type { StoredRecord } from "@/core/records/types";
+import { search, toNeedle } from "@/core/search/search";
 
 const SEARCH_DELAY_MS = 150;
 
@@ -26,7 +23,7 @@ export type RecordList<Item extends StoredRecord> = ReturnType<
 export const useRecordList = <Item extends StoredRecord>(
   section: Section<Item>,
 ) => {
-  const { rules } = section.format;
+  const rules = section.definition;
   const { records, status } = section.useStore();
   const [query, setQuery] = useState("");
   const [chosenCategory, setCategory] = useState<string>();

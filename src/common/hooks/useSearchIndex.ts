@@ -1,13 +1,7 @@
 import { useEffect, useState } from "react";
 import { createStore, useStore } from "zustand";
-import type {
-  RecordRules,
-  StoredRecord,
-} from "@/utils/functions/records/types";
-import {
-  buildIndex,
-  type SearchIndex,
-} from "@/utils/functions/search/searchIndex";
+import type { RecordRules, StoredRecord } from "@/core/records/types";
+import { buildIndex, type SearchIndex } from "@/core/search/searchIndex";
 import { nextTask } from "@/utils/services/nextTask";
 import { Cancelled, runPaced } from "@/utils/services/pacing";
 

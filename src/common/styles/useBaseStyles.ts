@@ -1,9 +1,9 @@
 import { StyleSheet } from "react-native";
-import { defineSheet } from "@/common/styles/defineSheet";
+import { createStyleHook } from "@/common/styles/createStyleHook";
 import { FONT } from "@/utils/constants/fonts";
 
 /** The layout and type that every screen shares. */
-export const useBaseStyles = defineSheet(({ colors, isNarrow, isShort }) =>
+export const useBaseStyles = createStyleHook(({ colors, isNarrow, isShort }) =>
   StyleSheet.create({
     fill: { flex: 1 },
     screen: { flex: 1, backgroundColor: colors.background },

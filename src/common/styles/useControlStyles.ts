@@ -1,9 +1,9 @@
 import { StyleSheet } from "react-native";
-import { defineSheet } from "@/common/styles/defineSheet";
+import { createStyleHook } from "@/common/styles/createStyleHook";
 import { FONT } from "@/utils/constants/fonts";
 
 /** For buttons, fields, pills and switches. */
-export const useControlStyles = defineSheet(({ colors }) =>
+export const useControlStyles = createStyleHook(({ colors }) =>
   StyleSheet.create({
     button: { borderRadius: 12, maxWidth: "100%" },
     buttonContent: { minHeight: 48 },

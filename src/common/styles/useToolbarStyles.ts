@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
-import { defineSheet } from "@/common/styles/defineSheet";
+import { createStyleHook } from "@/common/styles/createStyleHook";
 
 /** In a short window, the buttons stand beside the search field if they fit. */
-export const useToolbarStyles = defineSheet(({ isShort }) =>
+export const useToolbarStyles = createStyleHook(({ isShort }) =>
   StyleSheet.create({
     controls: {
       flexDirection: "row",

@@ -1,8 +1,8 @@
-import type { english } from "@/utils/translates/english";
+import type { Strings } from "@/utils/translates/strings";
 
 /** A fault in the user's input or storage, not yet put into a language. */
 export type Problem = {
-  code: keyof typeof english.problem;
+  code: keyof Strings["problem"];
   field?: FieldName;
   section?: SectionName;
   limit?: number;
@@ -10,15 +10,15 @@ export type Problem = {
   text?: string;
 };
 
-export type FieldName = keyof typeof english.field;
+export type FieldName = keyof Strings["field"];
 export type SectionName = "dictionary" | "notes" | "memories" | "todos";
 
 /** Thrown where a problem stops the whole action. */
 export class Refusal extends Error {
   readonly problem: Problem;
 
-  constructor(problem: Problem) {
-    super(problem.code);
+  constructor(problem: Problem, options?: ErrorOptions) {
+    super(problem.code, options);
     this.problem = problem;
   }
 }

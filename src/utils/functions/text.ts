@@ -5,8 +5,7 @@ import type { FieldName, Problem } from "@/utils/functions/problem";
 const MAY_NEED_CLEANING =
   /[^\x01-\x0c\x0e-\u02ff\u0388-\u0482\u05d0-\u05f4\u0620-\u064a\u2010-\u2027\u3001-\u3029\u3041-\u3096\u30a0-\u30ff\u4e00-\u9fff\uac00-\ud7a3]/;
 // A file that holds one of these would be refused as damaged when re-imported.
-const PAIR_OR_DAMAGE =
-  /[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff\ufffd]/g;
+const PAIR_OR_DAMAGE = /[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff]/g;
 const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
 const RIGHT_TO_LEFT_FIRST = /^\P{L}*[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/u;
 

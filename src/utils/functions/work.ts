@@ -1,6 +1,6 @@
 /**
- * Long work that pauses after each small step and reports how far it is (0 to
- * 1). The same code can then run straight through, or between frames.
+ * Long work that pauses after each small step and reports how far its current
+ * loop is (0 to 1). The same code can run straight through, or between frames.
  */
 export type Work<Result> = Generator<number, Result, void>;
 
@@ -47,15 +47,17 @@ export function* mapEach<Item, Result>(
   return results;
 }
 
-/** Makes `work` the stretch from `from` to `to` of a larger job's progress. */
-export function* stage<Result>(
-  from: number,
-  to: number,
-  work: Work<Result>,
-): Work<Result> {
-  for (;;) {
-    const step = work.next();
-    if (step.done) return step.value;
-    yield from + (to - from) * step.value;
-  }
-}
+/**
+ * Turns the reports of a job's loops into one bar that only grows: each loop
+ * fills half of what is left of it.
+ */
+export const createProgressMeter = (show: (fraction: number) => void) => {
+  let start = 0;
+  let last = 0;
+  const filled = () => start + ((1 - start) * last) / 2;
+  return (fraction: number): void => {
+    if (fraction < last) start = filled();
+    last = fraction;
+    show(filled());
+  };
+};

@@ -1,5 +1,6 @@
 import { create } from "zustand";
-import { problemOf } from "@/utils/functions/problem";
+import { type Problem, problemOf } from "@/utils/functions/problem";
+import { logError } from "@/utils/services/logger";
 import { Cancelled } from "@/utils/services/pacing";
 import { describeProblem, t } from "@/utils/translates/i18n";
 
@@ -53,6 +54,15 @@ export const ask = (question: Question): Promise<boolean> =>
 export const tell = (title: string, detail?: string): Promise<boolean> =>
   ask({ title, detail, confirmLabel: t("action.ok"), cancelLabel: null });
 
+/** Logs an error, and words its cause: `fallback` if it names none. */
+export const explainError = (
+  error: unknown,
+  fallback: Problem["code"],
+): string => {
+  logError(fallback, error);
+  return describeProblem(problemOf(error, fallback));
+};
+
 /** Waits for a save. If it fails, says why and resolves to nothing. */
 export const reportFailure = async <Result>(
   save: Promise<Result>,
@@ -61,7 +71,7 @@ export const reportFailure = async <Result>(
     return await save;
   } catch (error) {
     if (!(error instanceof Cancelled)) {
-      const detail = describeProblem(problemOf(error, "storageFailed"));
+      const detail = explainError(error, "storageFailed");
       showToast({ message: t("storage.couldNotSave"), detail });
     }
     return undefined;

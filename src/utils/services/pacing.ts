@@ -1,5 +1,5 @@
-import { nextTask } from "@/utils/services/nextTask";
 import type { Work } from "@/utils/functions/work";
+import { nextTask } from "@/utils/services/nextTask";
 
 /** How long work may hold the thread before the screen gets its turn. */
 const SLICE_MS = 16;

@@ -1,11 +1,10 @@
 import { createInstance } from "i18next";
 import type { Problem } from "@/utils/functions/problem";
-import { english } from "@/utils/translates/english";
-import { spanish } from "@/utils/translates/spanish";
+import { type Strings, stringsIn } from "@/utils/translates/strings";
 
 declare module "i18next" {
   interface CustomTypeOptions {
-    resources: { translation: typeof english };
+    resources: { translation: Strings };
   }
 }
 
@@ -15,7 +14,10 @@ void i18n.init({
   lng: "en",
   fallbackLng: "en",
   initAsync: false,
-  resources: { en: { translation: english }, es: { translation: spanish } },
+  resources: {
+    en: { translation: stringsIn("en") },
+    es: { translation: stringsIn("es") },
+  },
   // Nothing here becomes HTML, and escaping would garble "l'eau".
   interpolation: { escapeValue: false },
 });

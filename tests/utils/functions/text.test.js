@@ -2,7 +2,7 @@ import range from "lodash/range";
 import { cleanText } from "@/utils/functions/text";
 
 const isDamage = (code) =>
-  [0, 0x0d, 0xfffd].includes(code) || (code >= 0xd800 && code <= 0xdfff);
+  [0, 0x0d].includes(code) || (code >= 0xd800 && code <= 0xdfff);
 const characters = range(0x10000)
   .filter((code) => !isDamage(code))
   .map((code) => String.fromCharCode(code));

@@ -1,7 +1,7 @@
 import { openURL } from "expo-linking";
 import { Platform } from "react-native";
 import { saveTodo, todos } from "@/features/Todos/services/store";
-import { calendar } from "@/utils/services/calendar";
+import { calendar } from "@/utils/services/calendar/calendar";
 import { useFeedback } from "@/utils/services/feedback";
 import { agenda } from "../../standIns/calendar";
 

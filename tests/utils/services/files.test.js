@@ -1,9 +1,13 @@
-import { files } from "@/utils/services/files";
+import { files } from "@/utils/services/files/files";
 import { picker } from "../../standIns/documentPicker";
 import { DOCUMENTS, drive } from "../../standIns/fileSystem";
 import { shareDialog } from "../../standIns/sharing";
 
-const words = { name: "words.txt", text: "猫\tcat\n", mimeType: "text/plain" };
+const words = {
+  name: "words.txt",
+  content: "猫\tcat\n",
+  mimeType: "text/plain",
+};
 
 test("a cancelled pick gives no files", async () => {
   expect(await files.pick(true)).toEqual([]);
@@ -20,12 +24,12 @@ test("a picked file is read as its exact bytes, and its copy deleted", async () 
 
 test("shared files stay as they were offered until they are cleared", async () => {
   await files.share(words);
-  await files.share({ ...words, text: "second" });
+  await files.share({ ...words, content: "second" });
   expect(shareDialog.offered.map(({ text }) => text)).toEqual([
-    words.text,
+    words.content,
     "second",
   ]);
-  expect(drive.textOf(shareDialog.offered[0].uri)).toBe(words.text);
+  expect(drive.textOf(shareDialog.offered[0].uri)).toBe(words.content);
   files.clearShared();
   expect(drive.files.size).toBe(0);
 });
@@ -39,9 +43,9 @@ test("nothing is offered if the file could not be written", async () => {
 describe("saving to a folder", () => {
   test("never writes over a file", async () => {
     await files.saveToFolder(words);
-    const name = await files.saveToFolder({ ...words, text: "a" });
+    const name = await files.saveToFolder({ ...words, content: "a" });
     expect(name).toBe("words (2).txt");
-    expect(drive.textOf(`${DOCUMENTS}/words.txt`)).toBe(words.text);
+    expect(drive.textOf(`${DOCUMENTS}/words.txt`)).toBe(words.content);
     expect(drive.textOf(`${DOCUMENTS}/${name}`)).toBe("a");
   });
 

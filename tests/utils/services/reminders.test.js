@@ -1,10 +1,10 @@
 import { Platform } from "react-native";
-import { notifier } from "@/utils/services/notifier";
+import { notifier } from "@/utils/services/notifier/notifier";
 import {
   requestReminderPermission,
   syncReminders,
   useReminderPermission,
-} from "@/utils/services/reminders";
+} from "@/utils/services/notifier/reminders";
 import { system } from "../../standIns/notifications";
 
 const NOW = Date.parse("2027-03-01T09:00:00Z");

@@ -6,11 +6,11 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 import { RecordCard } from "@/common/components/RecordCard";
+import { deleteWithUndo } from "@/common/services/section/actions";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
-import type { DictEntry } from "@/features/Dictionary/services/entry";
+import type { DictEntry } from "@/core/sections/entry";
 import { dictionary } from "@/features/Dictionary/services/store";
 import { useEntryRowStyles } from "@/features/Dictionary/styles/useEntryRowStyles";
-import { deleteWithUndo } from "@/utils/services/section/actions";
 
 type EntryRowProps = {
   entry: DictEntry;

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ActionButton, IconAction } from "@/common/components/ActionButton";
 import { DialogBox } from "@/common/components/DialogBox";
 import { Pills } from "@/common/components/Pills";
-import type { DictEntry } from "@/features/Dictionary/services/entry";
+import type { DictEntry } from "@/core/sections/entry";
 import {
   findLetters,
   type LetterMark,

@@ -3,14 +3,11 @@ import { useTranslation } from "react-i18next";
 import { ActionButton, IconAction } from "@/common/components/ActionButton";
 import { CategoryField } from "@/common/components/CategoryField";
 import { DialogBox } from "@/common/components/DialogBox";
-import {
-  type DictEntry,
-  entryChecks,
-} from "@/features/Dictionary/services/entry";
+import { moveToCategory } from "@/common/services/section/categories";
+import type { CategoryCount } from "@/core/records/categories";
+import { type DictEntry, entryChecks } from "@/core/sections/entry";
 import { dictionary } from "@/features/Dictionary/services/store";
-import type { CategoryCount } from "@/utils/functions/categories";
 import { cleanAndTrim } from "@/utils/functions/text";
-import { moveToCategory } from "@/utils/services/section/categories";
 import { describeProblem } from "@/utils/translates/i18n";
 
 type MoveResultsProps = {

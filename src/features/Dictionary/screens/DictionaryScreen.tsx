@@ -3,12 +3,12 @@ import { useCallback, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/common/components/ActionButton";
 import { ListScreen } from "@/common/components/ListScreen";
-import { useOpen } from "@/common/hooks/useOpen";
+import { useNavigate } from "@/common/hooks/useNavigate";
 import { useRecordList } from "@/common/hooks/useRecordList";
+import type { DictEntry } from "@/core/sections/entry";
 import { EntryRow } from "@/features/Dictionary/components/EntryRow";
 import { LetterIndex } from "@/features/Dictionary/components/LetterIndex";
 import { MoveResults } from "@/features/Dictionary/components/MoveResults";
-import type { DictEntry } from "@/features/Dictionary/services/entry";
 import { dictionary } from "@/features/Dictionary/services/store";
 import { useTransferSheets } from "@/features/Transfer/hooks/useTransferSheets";
 import { abridge } from "@/utils/functions/text";
@@ -16,7 +16,7 @@ import { abridge } from "@/utils/functions/text";
 /** The entries from A to Z, or those that match the search. */
 export const DictionaryScreen = () => {
   const { t } = useTranslation();
-  const open = useOpen();
+  const navigate = useNavigate();
   const list = useRecordList(dictionary);
   const transfer = useTransferSheets(list);
   const listRef = useRef<FlashListRef<DictEntry>>(null);
@@ -26,14 +26,14 @@ export const DictionaryScreen = () => {
       <EntryRow
         entry={item}
         needle={needle}
-        onOpen={(id) => open("EntryEditor", { id })}
+        onOpen={(id) => navigate("EntryEditor", { id })}
       />
     ),
-    [needle, open],
+    [needle, navigate],
   );
   const handleAdd = useCallback(
-    () => open("EntryEditor", { category }),
-    [open, category],
+    () => navigate("EntryEditor", { category }),
+    [navigate, category],
   );
   const typedKey = list.query.trim();
   return (
@@ -63,7 +63,7 @@ export const DictionaryScreen = () => {
           <ActionButton
             mode="outlined"
             label={t("dictionary.addQuery", { query: abridge(typedKey, 16) })}
-            onPress={() => open("EntryEditor", { typedKey, category })}
+            onPress={() => navigate("EntryEditor", { typedKey, category })}
           />
         ) : null
       }

@@ -6,9 +6,12 @@ import { Text } from "react-native-paper";
 import { ActionButton } from "@/common/components/ActionButton";
 import { EditorScreen } from "@/common/components/EditorScreen";
 import { FormField } from "@/common/components/FormField";
-import { useEditor, useOpened } from "@/common/hooks/useEditor";
+import { useEditor, useEditedRecord } from "@/common/hooks/useEditor";
+import { deleteWithUndo } from "@/common/services/section/actions";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
-import { entryChecks } from "@/features/Dictionary/services/entry";
+import { countCategories } from "@/core/records/categories";
+import { parseTags } from "@/core/records/tags";
+import { entryChecks } from "@/core/sections/entry";
 import {
   dictionary,
   type EntryForm,
@@ -19,14 +22,11 @@ import {
 } from "@/features/Dictionary/services/store";
 import {
   createExport,
-  sendFile,
+  sendExport,
 } from "@/features/Transfer/services/exportRecords";
 import type { ScreenProps } from "@/utils/constants/routes";
-import { countCategories } from "@/utils/functions/categories";
-import { parseTags } from "@/utils/functions/tags";
 import { abridge, cleanAndTrim, firstLine } from "@/utils/functions/text";
 import { showToast } from "@/utils/services/feedback";
-import { deleteWithUndo } from "@/utils/services/section/actions";
 
 /** Adds, edits, shares or deletes one entry. */
 export const EntryEditor = ({
@@ -34,7 +34,7 @@ export const EntryEditor = ({
 }: ScreenProps<"EntryEditor">) => {
   const { t } = useTranslation();
   const base = useBaseStyles();
-  const opened = useOpened(dictionary, params.id);
+  const opened = useEditedRecord(dictionary, params.id);
   // Only for hints. Following the store would draw the form again as it closes.
   const [records, setRecords] = useState(storedEntries);
   const { form, control, leave, saveThen, handleSave } = useEditor<EntryForm>(
@@ -67,7 +67,7 @@ export const EntryEditor = ({
         value: cleanAndTrim(typed.value),
         category: cleanAndTrim(typed.category),
       };
-      void sendFile(
+      void sendExport(
         createExport(dictionary, {
           scope: "entry",
           records: [entry],

@@ -1,5 +1,5 @@
+import { fold } from "@/core/search/fold";
 import { isSameLetter } from "@/utils/functions/collation";
-import { fold } from "@/utils/functions/search/fold";
 
 export type LetterMark = { letter: string; index: number };
 

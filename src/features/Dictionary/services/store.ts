@@ -1,19 +1,17 @@
-import {
-  dictionaryFormat,
-  type DictEntry,
-} from "@/features/Dictionary/services/entry";
+import { saveRecord } from "@/common/services/section/actions";
+import { createSection } from "@/common/services/section/createSection";
+import { spellCategory } from "@/core/records/categories";
+import { dictionaryDefinition } from "@/core/sections/dictionaryDefinition";
+import type { DictEntry } from "@/core/sections/entry";
 import { DEFAULT_CATEGORY } from "@/utils/constants/limits";
-import { spellCategory } from "@/utils/functions/categories";
 import { Refusal } from "@/utils/functions/problem";
 import { abridge, cleanAndTrim } from "@/utils/functions/text";
 import { ask } from "@/utils/services/feedback";
-import { saveRecord } from "@/utils/services/section/actions";
-import { createSection } from "@/utils/services/section/createSection";
 import { t } from "@/utils/translates/i18n";
 
 export type EntryForm = { key: string; value: string; category: string };
 
-export const dictionary = createSection(dictionaryFormat);
+export const dictionary = createSection(dictionaryDefinition);
 
 export const storedEntries = (): readonly DictEntry[] =>
   dictionary.useStore.getState().records;
@@ -64,7 +62,7 @@ export const saveEntry = async (
     const category =
       displaced && typed === DEFAULT_CATEGORY ? displaced.category : typed;
     const cells = [cleanAndTrim(form.key), cleanAndTrim(form.value), category];
-    return { fields: dictionaryFormat.toFields(cells, target), displaced };
+    return { fields: dictionaryDefinition.toFields(cells, target), displaced };
   });
   if (saved && !opened) lastCategory = saved.category;
   return saved;

@@ -1,9 +1,9 @@
 import { StyleSheet } from "react-native";
-import { defineSheet } from "@/common/styles/defineSheet";
+import { createStyleHook } from "@/common/styles/createStyleHook";
 import { FONT } from "@/utils/constants/fonts";
 
 /** For the Delete that a swipe reveals. */
-export const useEntryRowStyles = defineSheet(({ colors }) =>
+export const useEntryRowStyles = createStyleHook(({ colors }) =>
   StyleSheet.create({
     reveal: { width: 104 },
     action: {

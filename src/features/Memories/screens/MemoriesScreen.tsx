@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ListScreen } from "@/common/components/ListScreen";
 import { RecordCard } from "@/common/components/RecordCard";
-import { useOpen } from "@/common/hooks/useOpen";
+import { useNavigate } from "@/common/hooks/useNavigate";
 import { useRecordList } from "@/common/hooks/useRecordList";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
-import type { Memory } from "@/features/Memories/services/memory";
+import type { Memory } from "@/core/sections/memory";
 import { memories } from "@/features/Memories/services/store";
 import { useTransferSheets } from "@/features/Transfer/hooks/useTransferSheets";
 
@@ -14,7 +14,7 @@ import { useTransferSheets } from "@/features/Transfer/hooks/useTransferSheets";
 export const MemoriesScreen = () => {
   const { t } = useTranslation();
   const base = useBaseStyles();
-  const open = useOpen();
+  const navigate = useNavigate();
   const list = useRecordList(memories);
   const transfer = useTransferSheets(list);
   const renderRow: ListRenderItem<Memory> = ({ item }) => (
@@ -23,7 +23,7 @@ export const MemoriesScreen = () => {
         title={item.date}
         detail={item.text}
         needle={list.needle}
-        onPress={() => open("MemoryEditor", { id: item.id })}
+        onPress={() => navigate("MemoryEditor", { id: item.id })}
       />
     </View>
   );
@@ -35,7 +35,7 @@ export const MemoriesScreen = () => {
       renderRow={renderRow}
       tagged={list.records}
       count={t("memories.count", { total: list.records.length })}
-      onAdd={() => open("MemoryEditor", {})}
+      onAdd={() => navigate("MemoryEditor", {})}
     />
   );
 };

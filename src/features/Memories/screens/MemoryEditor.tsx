@@ -4,8 +4,9 @@ import { CalendarToggle } from "@/common/components/CalendarToggle";
 import { EditorScreen } from "@/common/components/EditorScreen";
 import { FormField } from "@/common/components/FormField";
 import { WhenField } from "@/common/components/WhenField";
-import { AS_TYPED, useEditor, useOpened } from "@/common/hooks/useEditor";
-import { memoryChecks } from "@/features/Memories/services/memory";
+import { AS_TYPED, useEditor, useEditedRecord } from "@/common/hooks/useEditor";
+import { deleteRecord } from "@/common/services/section/actions";
+import { memoryChecks } from "@/core/sections/memory";
 import {
   memories,
   type MemoryForm,
@@ -13,14 +14,13 @@ import {
 } from "@/features/Memories/services/store";
 import type { ScreenProps } from "@/utils/constants/routes";
 import { localDay } from "@/utils/functions/dates";
-import { deleteRecord } from "@/utils/services/section/actions";
 
 /** Adds, edits or deletes one memory. */
 export const MemoryEditor = ({
   route: { params },
 }: ScreenProps<"MemoryEditor">) => {
   const { t } = useTranslation();
-  const opened = useOpened(memories, params.id);
+  const opened = useEditedRecord(memories, params.id);
   const { form, control, leave, handleSave } = useEditor<MemoryForm>(
     {
       date: opened?.date ?? localDay(new Date()),

@@ -1,15 +1,13 @@
-import {
-  memoriesFormat,
-  type Memory,
-} from "@/features/Memories/services/memory";
+import { saveRecord } from "@/common/services/section/actions";
+import { syncCalendarEvent } from "@/common/services/section/calendarLink";
+import { createSection } from "@/common/services/section/createSection";
+import { memoriesDefinition } from "@/core/sections/memoriesDefinition";
+import type { Memory } from "@/core/sections/memory";
 import { abridge, cleanAndTrim, firstLine } from "@/utils/functions/text";
-import { saveRecord } from "@/utils/services/section/actions";
-import { syncCalendarEvent } from "@/utils/services/section/calendarLink";
-import { createSection } from "@/utils/services/section/createSection";
 
 export type MemoryForm = { date: string; text: string; isInCalendar: boolean };
 
-export const memories = createSection(memoriesFormat);
+export const memories = createSection(memoriesDefinition);
 
 export const saveMemory = async (
   form: MemoryForm,
@@ -17,7 +15,7 @@ export const saveMemory = async (
 ) => {
   const cells = [form.date, form.text].map(cleanAndTrim);
   const memory = await saveRecord(memories, opened, (target) => ({
-    fields: memoriesFormat.toFields(cells, target),
+    fields: memoriesDefinition.toFields(cells, target),
   }));
   if (!memory) return undefined;
   const event = {

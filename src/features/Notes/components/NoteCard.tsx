@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 import { MatchText } from "@/common/components/MatchText";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
-import { useLook } from "@/context/LookProvider";
-import type { Note } from "@/features/Notes/services/note";
+import { useAppearance } from "@/context/AppearanceProvider";
+import type { Note } from "@/core/sections/note";
 import { useNoteCardStyles } from "@/features/Notes/styles/useNoteCardStyles";
 import { localDay } from "@/utils/functions/dates";
 
@@ -20,7 +20,7 @@ export const NoteCard = ({ note, index, needle, onOpen }: NoteCardProps) => {
   const { t } = useTranslation();
   const base = useBaseStyles();
   const styles = useNoteCardStyles();
-  const { columns } = useLook();
+  const { columns } = useAppearance();
   return (
     <View
       role="listitem"

@@ -2,27 +2,27 @@ import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/common/components/ActionButton";
 import { EditorScreen } from "@/common/components/EditorScreen";
 import { FormField } from "@/common/components/FormField";
-import { useEditor, useOpened } from "@/common/hooks/useEditor";
-import { noteChecks } from "@/features/Notes/services/note";
+import { useEditor, useEditedRecord } from "@/common/hooks/useEditor";
+import { deleteWithUndo } from "@/common/services/section/actions";
+import { countCategories } from "@/core/records/categories";
+import { noteChecks } from "@/core/sections/note";
 import {
   type NoteForm,
   notes,
   saveNote,
   toNoteFile,
 } from "@/features/Notes/services/store";
-import { sendFile } from "@/features/Transfer/services/exportRecords";
+import { sendExport } from "@/features/Transfer/services/exportRecords";
 import { DEFAULT_CATEGORY } from "@/utils/constants/limits";
 import type { ScreenProps } from "@/utils/constants/routes";
-import { countCategories } from "@/utils/functions/categories";
 import { cleanText } from "@/utils/functions/text";
-import { deleteWithUndo } from "@/utils/services/section/actions";
 
 /** Adds, edits, shares or deletes one note. */
 export const NoteEditor = ({
   route: { params },
 }: ScreenProps<"NoteEditor">) => {
   const { t } = useTranslation();
-  const opened = useOpened(notes, params.id);
+  const opened = useEditedRecord(notes, params.id);
   const { records } = notes.useStore();
   const { form, control, leave, handleSave } = useEditor<NoteForm>(
     {
@@ -79,7 +79,7 @@ export const NoteEditor = ({
           mode="outlined"
           icon="share-variant-outline"
           label={t("notes.share")}
-          onPress={() => sendFile(toNoteFile(form.getValues()))}
+          onPress={() => sendExport(toNoteFile(form.getValues()))}
         />
       )}
     </EditorScreen>

@@ -1,19 +1,19 @@
 import type { ListRenderItem } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { ListScreen } from "@/common/components/ListScreen";
-import { useOpen } from "@/common/hooks/useOpen";
+import { useNavigate } from "@/common/hooks/useNavigate";
 import { useRecordList } from "@/common/hooks/useRecordList";
-import { useLook } from "@/context/LookProvider";
+import { useAppearance } from "@/context/AppearanceProvider";
+import type { Note } from "@/core/sections/note";
 import { NoteCard } from "@/features/Notes/components/NoteCard";
-import type { Note } from "@/features/Notes/services/note";
 import { notes } from "@/features/Notes/services/store";
 import { useTransferSheets } from "@/features/Transfer/hooks/useTransferSheets";
 
 /** The notes as a grid, the last edited first. */
 export const NotesScreen = () => {
   const { t } = useTranslation();
-  const { columns } = useLook();
-  const open = useOpen();
+  const { columns } = useAppearance();
+  const navigate = useNavigate();
   const list = useRecordList(notes);
   const transfer = useTransferSheets(list);
   const renderRow: ListRenderItem<Note> = ({ item, index }) => (
@@ -21,7 +21,7 @@ export const NotesScreen = () => {
       note={item}
       index={index}
       needle={list.needle}
-      onOpen={() => open("NoteEditor", { id: item.id })}
+      onOpen={() => navigate("NoteEditor", { id: item.id })}
     />
   );
   return (
@@ -32,7 +32,7 @@ export const NotesScreen = () => {
       renderRow={renderRow}
       columns={columns}
       count={t("notes.count", { total: list.records.length })}
-      onAdd={() => open("NoteEditor", { category: list.category })}
+      onAdd={() => navigate("NoteEditor", { category: list.category })}
     />
   );
 };

@@ -1,16 +1,17 @@
-import { type Note, notesFormat } from "@/features/Notes/services/note";
+import { saveRecord } from "@/common/services/section/actions";
+import { createSection } from "@/common/services/section/createSection";
+import { BYTE_ORDER_MARK } from "@/core/formats/text/exportText";
+import { spellCategory } from "@/core/records/categories";
+import type { Note } from "@/core/sections/note";
+import { notesDefinition } from "@/core/sections/notesDefinition";
 import { DEFAULT_CATEGORY } from "@/utils/constants/limits";
-import { spellCategory } from "@/utils/functions/categories";
 import { datedFileName, toFileName } from "@/utils/functions/fileNames";
 import { cleanAndTrim, cleanText } from "@/utils/functions/text";
-import { BYTE_ORDER_MARK } from "@/utils/functions/textFile/write";
-import type { OutgoingFile } from "@/utils/services/fileTypes";
-import { saveRecord } from "@/utils/services/section/actions";
-import { createSection } from "@/utils/services/section/createSection";
+import type { OutgoingFile } from "@/utils/services/files/types";
 
 export type NoteForm = { category: string; title: string; body: string };
 
-export const notes = createSection(notesFormat);
+export const notes = createSection(notesDefinition);
 
 export const saveNote = (form: NoteForm, opened: Note | undefined) =>
   saveRecord(notes, opened, (_, records) => ({
@@ -29,6 +30,6 @@ export const toNoteFile = ({ title, body }: NoteForm): OutgoingFile => ({
   name: toFileName(title)
     ? `${toFileName(title)}.txt`
     : datedFileName("note", "txt", new Date()),
-  text: BYTE_ORDER_MARK + cleanText(body),
+  content: BYTE_ORDER_MARK + cleanText(body),
   mimeType: "text/plain",
 });

@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
-import { defineSheet } from "@/common/styles/defineSheet";
+import { createStyleHook } from "@/common/styles/createStyleHook";
 
 /** For the cells of the notes grid. */
-export const useNoteCardStyles = defineSheet(({ colors, columns }) =>
+export const useNoteCardStyles = createStyleHook(({ colors, columns }) =>
   StyleSheet.create({
     cell: { flex: 1, paddingBottom: 12, paddingHorizontal: 6 },
     first: { paddingLeft: 16 },

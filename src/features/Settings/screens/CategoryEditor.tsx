@@ -4,18 +4,18 @@ import { EditorScreen } from "@/common/components/EditorScreen";
 import { FormField } from "@/common/components/FormField";
 import { Pills } from "@/common/components/Pills";
 import { useEditor } from "@/common/hooks/useEditor";
-import { dictionary } from "@/features/Dictionary/services/store";
-import { notes } from "@/features/Notes/services/store";
-import { SECTIONS } from "@/features/Settings/services/sections";
-import type { ScreenProps } from "@/utils/constants/routes";
+import { moveToCategory } from "@/common/services/section/categories";
 import {
   type Categorised,
   countCategories,
   createCategorySpeller,
-} from "@/utils/functions/categories";
+} from "@/core/records/categories";
+import { SECTIONS } from "@/features/Backup/services/sections";
+import { dictionary } from "@/features/Dictionary/services/store";
+import { notes } from "@/features/Notes/services/store";
+import type { ScreenProps } from "@/utils/constants/routes";
 import { cleanAndTrim } from "@/utils/functions/text";
 import { ask } from "@/utils/services/feedback";
-import { moveToCategory } from "@/utils/services/section/categories";
 
 type CategoryForm = { source: string; target: string };
 
@@ -62,7 +62,7 @@ export const CategoryEditor = ({
       return t("categories.same");
     return mode === "merge"
       ? checkExisting(text)
-      : SECTIONS[name].format.checkCategory?.(text);
+      : SECTIONS[name].definition.checkCategory?.(text);
   };
   return (
     <EditorScreen

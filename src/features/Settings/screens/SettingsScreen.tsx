@@ -1,51 +1,25 @@
-import range from "lodash/range";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { Text } from "react-native-paper";
 import { ActionButton } from "@/common/components/ActionButton";
-import { Pills } from "@/common/components/Pills";
-import { ReminderWarning } from "@/common/components/ReminderWarning";
 import { ScreenFrame } from "@/common/components/ScreenFrame";
-import { SwitchRow } from "@/common/components/SwitchRow";
-import { useOpen } from "@/common/hooks/useOpen";
+import { useNavigate } from "@/common/hooks/useNavigate";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
-import { RestoreDialog } from "@/features/Settings/components/RestoreDialog";
-import {
-  BACKUP_REMINDER_ID,
-  makeBackup,
-} from "@/features/Settings/services/backup";
-import {
-  pickBackup,
-  type RestoreOffer,
-} from "@/features/Settings/services/restore";
-import { localDayAndTime } from "@/utils/functions/dates";
-import { calendar } from "@/utils/services/calendar";
-import { reportFailure, showToast } from "@/utils/services/feedback";
-import { files } from "@/utils/services/files";
-import { changeSettings, useSettings } from "@/utils/services/settings";
-
-const DAYS = range(1, 29).map((value) => ({ value, label: String(value) }));
+import { BackupCard } from "@/features/Backup/components/BackupCard";
+import { calendar } from "@/utils/services/calendar/calendar";
+import { showToast } from "@/utils/services/feedback";
+import { logError } from "@/utils/services/logger";
 
 /** Backup and restore, categories and the device calendar. */
 export const SettingsScreen = () => {
   const { t } = useTranslation();
   const base = useBaseStyles();
-  const open = useOpen();
-  const { lastBackupAt, backupReminderOn, backupDay } = useSettings();
-  const [offer, setOffer] = useState<RestoreOffer>();
-  const [isBusy, setIsBusy] = useState(false);
-  const whileBusy = (job: Promise<void>) => {
-    setIsBusy(true);
-    void job.finally(() => setIsBusy(false));
-  };
-  const handleReminder = (isOn: boolean) =>
-    reportFailure(
-      changeSettings({
-        backupReminderOn: isOn,
-        backupNotificationId: isOn ? BACKUP_REMINDER_ID : null,
-      }),
-    );
+  const navigate = useNavigate();
+  const handleOpenCalendar = () =>
+    calendar?.open().catch((error: unknown) => {
+      logError("open the calendar", error);
+      showToast({ message: t("calendar.notOpened") });
+    });
   const card = [base.card, base.stack];
   return (
     <ScreenFrame>
@@ -53,57 +27,7 @@ export const SettingsScreen = () => {
         <Text role="heading" maxFontSizeMultiplier={1.3} style={base.title}>
           {t("settings.title")}
         </Text>
-        <View style={card}>
-          <Text role="heading" style={base.heading}>
-            {t("backup.title")}
-          </Text>
-          <Text style={base.muted}>
-            {lastBackupAt
-              ? t("backup.last", { when: localDayAndTime(lastBackupAt) })
-              : t("backup.never")}
-          </Text>
-          <ActionButton
-            mode="contained"
-            label={t("backup.make")}
-            isDisabled={isBusy}
-            onPress={() =>
-              whileBusy(makeBackup(files.saveToFolder ? "folder" : "share"))
-            }
-          />
-          {files.saveToFolder && (
-            <ActionButton
-              mode="outlined"
-              label={t("backup.share")}
-              isDisabled={isBusy}
-              onPress={() => whileBusy(makeBackup("share"))}
-            />
-          )}
-          <ActionButton
-            mode="outlined"
-            label={t("restore.title")}
-            isDisabled={isBusy}
-            onPress={() => whileBusy(pickBackup().then(setOffer))}
-          />
-          <SwitchRow
-            label={t("backup.reminder")}
-            hint={t("backup.reminderHint", { day: backupDay })}
-            isOn={backupReminderOn}
-            onChange={handleReminder}
-          />
-          {backupReminderOn && (
-            <>
-              <Pills
-                label={t("backup.day")}
-                options={DAYS}
-                chosen={backupDay}
-                onChoose={(day) =>
-                  reportFailure(changeSettings({ backupDay: day }))
-                }
-              />
-              <ReminderWarning />
-            </>
-          )}
-        </View>
+        <BackupCard />
         <View style={card}>
           <Text role="heading" style={base.heading}>
             {t("categories.title")}
@@ -113,7 +37,7 @@ export const SettingsScreen = () => {
               key={mode}
               mode="outlined"
               label={t(`categories.${mode}`)}
-              onPress={() => open("CategoryEditor", { mode })}
+              onPress={() => navigate("CategoryEditor", { mode })}
             />
           ))}
         </View>
@@ -125,11 +49,7 @@ export const SettingsScreen = () => {
             <ActionButton
               mode="outlined"
               label={t("calendar.open")}
-              onPress={() =>
-                calendar
-                  ?.open()
-                  .catch(() => showToast({ message: t("calendar.notOpened") }))
-              }
+              onPress={handleOpenCalendar}
             />
           ) : (
             <Text style={base.muted}>{t("calendar.unavailable")}</Text>
@@ -137,9 +57,6 @@ export const SettingsScreen = () => {
         </View>
         <Text style={base.muted}>{t("settings.privacy")}</Text>
       </ScrollView>
-      {offer && (
-        <RestoreDialog offer={offer} onClose={() => setOffer(undefined)} />
-      )}
     </ScreenFrame>
   );
 };

@@ -3,9 +3,9 @@ import { View } from "react-native";
 import { Icon, TouchableRipple } from "react-native-paper";
 import { MatchText } from "@/common/components/MatchText";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
-import { useLook } from "@/context/LookProvider";
+import { useAppearance } from "@/context/AppearanceProvider";
+import { reminderOf, type Todo } from "@/core/sections/todo";
 import { setStatus } from "@/features/Todos/services/store";
-import { reminderOf, type Todo } from "@/features/Todos/services/todo";
 import { useTodoRowStyles } from "@/features/Todos/styles/useTodoRowStyles";
 import { localDayAndTime } from "@/utils/functions/dates";
 
@@ -16,7 +16,7 @@ export const TodoRow = ({ todo, needle, onOpen }: TodoRowProps) => {
   const { t } = useTranslation();
   const base = useBaseStyles();
   const styles = useTodoRowStyles();
-  const { colors } = useLook();
+  const { colors } = useAppearance();
   const isDone = todo.status === "done";
   return (
     <View

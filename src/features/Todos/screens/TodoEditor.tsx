@@ -7,17 +7,17 @@ import { FormField } from "@/common/components/FormField";
 import { Pills } from "@/common/components/Pills";
 import { ReminderWarning } from "@/common/components/ReminderWarning";
 import { WhenField } from "@/common/components/WhenField";
-import { AS_TYPED, useEditor, useOpened } from "@/common/hooks/useEditor";
+import { AS_TYPED, useEditor, useEditedRecord } from "@/common/hooks/useEditor";
+import { deleteRecord } from "@/common/services/section/actions";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import { REMINDER_OFFSETS, todoChecks } from "@/core/sections/todo";
 import {
   saveTodo,
   type TodoForm,
   todos,
 } from "@/features/Todos/services/store";
-import { REMINDER_OFFSETS, todoChecks } from "@/features/Todos/services/todo";
 import type { ScreenProps } from "@/utils/constants/routes";
 import { localDay, localTime } from "@/utils/functions/dates";
-import { deleteRecord } from "@/utils/services/section/actions";
 
 const HOUR_MS = 3_600_000;
 
@@ -27,7 +27,7 @@ export const TodoEditor = ({
 }: ScreenProps<"TodoEditor">) => {
   const { t } = useTranslation();
   const base = useBaseStyles();
-  const opened = useOpened(todos, params.id);
+  const opened = useEditedRecord(todos, params.id);
   const due = new Date(opened?.due ?? Date.now() + HOUR_MS);
   const { form, control, leave, handleSave } = useEditor<TodoForm>(
     {

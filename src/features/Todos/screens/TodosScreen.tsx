@@ -4,16 +4,12 @@ import { useTranslation } from "react-i18next";
 import { AppState } from "react-native";
 import { Text } from "react-native-paper";
 import { ListScreen } from "@/common/components/ListScreen";
-import { useOpen } from "@/common/hooks/useOpen";
+import { useNavigate } from "@/common/hooks/useNavigate";
 import { useRecordList } from "@/common/hooks/useRecordList";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import { type Todo, type TodoGroup, withHeadings } from "@/core/sections/todo";
 import { TodoRow } from "@/features/Todos/components/TodoRow";
 import { todos } from "@/features/Todos/services/store";
-import {
-  type Todo,
-  type TodoGroup,
-  withHeadings,
-} from "@/features/Todos/services/todo";
 import { useTransferSheets } from "@/features/Transfer/hooks/useTransferSheets";
 
 /** The time now, renewed each minute and on return to the app. */
@@ -35,7 +31,7 @@ const useNow = () => {
 export const TodosScreen = () => {
   const { t } = useTranslation();
   const base = useBaseStyles();
-  const open = useOpen();
+  const navigate = useNavigate();
   const list = useRecordList(todos);
   const transfer = useTransferSheets(list);
   const now = useNow();
@@ -50,7 +46,7 @@ export const TodosScreen = () => {
       <TodoRow
         todo={item}
         needle={list.needle}
-        onOpen={() => open("TodoEditor", { id: item.id })}
+        onOpen={() => navigate("TodoEditor", { id: item.id })}
       />
     );
   const openCount = list.records.filter(
@@ -63,7 +59,7 @@ export const TodosScreen = () => {
       rows={rows}
       renderRow={renderRow}
       count={t("todos.count", { open: openCount, total: list.records.length })}
-      onAdd={() => open("TodoEditor", {})}
+      onAdd={() => navigate("TodoEditor", {})}
     />
   );
 };

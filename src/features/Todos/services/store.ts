@@ -1,18 +1,18 @@
+import { findRecord, saveRecord } from "@/common/services/section/actions";
+import { syncCalendarEvent } from "@/common/services/section/calendarLink";
+import { createSection } from "@/common/services/section/createSection";
+import { editedRecord } from "@/core/records/record";
 import {
   type ReminderOffset,
   reminderOf,
   type Todo,
   withDerivedFields,
-} from "@/features/Todos/services/todo";
-import { todosFormat } from "@/features/Todos/services/todoFile";
+} from "@/core/sections/todo";
+import { todosDefinition } from "@/core/sections/todosDefinition";
 import { atLocalTime, localDayAndTime } from "@/utils/functions/dates";
-import { editedRecord } from "@/utils/functions/records/record";
 import { cleanAndTrim } from "@/utils/functions/text";
 import { reportFailure, showToast } from "@/utils/services/feedback";
-import type { Reminder } from "@/utils/services/reminders";
-import { findRecord, saveRecord } from "@/utils/services/section/actions";
-import { syncCalendarEvent } from "@/utils/services/section/calendarLink";
-import { createSection } from "@/utils/services/section/createSection";
+import type { Reminder } from "@/utils/services/notifier/reminders";
 import { t } from "@/utils/translates/i18n";
 
 export type TodoForm = {
@@ -24,7 +24,7 @@ export type TodoForm = {
   isInCalendar: boolean;
 };
 
-export const todos = createSection(todosFormat);
+export const todos = createSection(todosDefinition);
 
 export const saveTodo = async (form: TodoForm, opened: Todo | undefined) => {
   const typedDue = atLocalTime(

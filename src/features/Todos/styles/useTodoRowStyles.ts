@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
-import { defineSheet } from "@/common/styles/defineSheet";
+import { createStyleHook } from "@/common/styles/createStyleHook";
 
 /** For the rows of the to-do list. */
-export const useTodoRowStyles = defineSheet(() =>
+export const useTodoRowStyles = createStyleHook(() =>
   StyleSheet.create({
     card: { paddingVertical: 0, paddingLeft: 4 },
     checkbox: {

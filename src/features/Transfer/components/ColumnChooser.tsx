@@ -6,16 +6,12 @@ import { Text } from "react-native-paper";
 import { ActionButton } from "@/common/components/ActionButton";
 import { Pills } from "@/common/components/Pills";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import { isComplete } from "@/core/formats/table/layout";
+import type { ColumnChoice, Layout, Table } from "@/core/formats/table/types";
+import { filledWidth } from "@/core/formats/text/rows";
+import type { Column } from "@/core/sections/types";
 import { useTransferStyles } from "@/features/Transfer/styles/useTransferStyles";
 import { abridge, firstLine } from "@/utils/functions/text";
-import {
-  type ColumnChoice,
-  isComplete,
-  type Layout,
-} from "@/utils/functions/textFile/layout";
-import { filledWidth } from "@/utils/functions/textFile/rows";
-import type { Table } from "@/utils/functions/textFile/table";
-import type { Column } from "@/utils/functions/textFile/types";
 
 type ColumnChooserProps = {
   columns: readonly Column[];

@@ -10,13 +10,14 @@ import { Pills } from "@/common/components/Pills";
 import { Sheet } from "@/common/components/Sheet";
 import type { RecordList } from "@/common/hooks/useRecordList";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import type { StoredRecord } from "@/core/records/types";
 import {
   createExport,
-  type Destination,
-  sendFile,
+  sendExport,
 } from "@/features/Transfer/services/exportRecords";
-import type { StoredRecord } from "@/utils/functions/records/types";
-import { files } from "@/utils/services/files";
+import { createProgressMeter } from "@/utils/functions/work";
+import { files } from "@/utils/services/files/files";
+import type { Destination } from "@/utils/services/files/handOver";
 
 type ExportSheetProps<Item extends StoredRecord> = {
   list: RecordList<Item>;
@@ -72,10 +73,10 @@ export const ExportSheet = <Item extends StoredRecord>({
         : scope === "all"
           ? { scope }
           : { scope, category };
-    const isSent = await sendFile(
+    const isSent = await sendExport(
       createExport(section, selection, {
         signal: stop.signal,
-        onProgress: (done) => fraction.setState(done),
+        onProgress: createProgressMeter(fraction.setState),
       }),
       destination,
     );
@@ -86,7 +87,7 @@ export const ExportSheet = <Item extends StoredRecord>({
   return (
     <Sheet
       title={t("export.title", {
-        section: t(`${section.format.rules.name}.title`),
+        section: t(`${section.definition.name}.title`),
       })}
       onClose={onClose}
       progress={

@@ -7,6 +7,9 @@ import { useStore } from "zustand";
 import { LongList } from "@/common/components/LongList";
 import { MatchText } from "@/common/components/MatchText";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import { verdictOn } from "@/core/merge/decide";
+import type { StoredRecord } from "@/core/records/types";
+import type { Cells } from "@/core/sections/types";
 import { OverwriteCard } from "@/features/Transfer/components/OverwriteCard";
 import {
   PreviewOptions,
@@ -18,9 +21,6 @@ import {
   verdictsFor,
 } from "@/features/Transfer/services/previewRows";
 import type { Problem } from "@/utils/functions/problem";
-import type { StoredRecord } from "@/utils/functions/records/types";
-import { verdictOn } from "@/utils/functions/textFile/decide";
-import type { Cells } from "@/utils/functions/textFile/types";
 import { describeProblem } from "@/utils/translates/i18n";
 
 export const ImportPreview = <Item extends StoredRecord>(
@@ -29,7 +29,7 @@ export const ImportPreview = <Item extends StoredRecord>(
   const { t } = useTranslation();
   const base = useBaseStyles();
   const { session, plan } = props;
-  const { format } = session;
+  const { definition } = session;
   const decisions = useStore(session.store, (state) => state.decisions);
   const rows = useMemo(() => toPreviewRows(plan), [plan]);
 
@@ -43,7 +43,7 @@ export const ImportPreview = <Item extends StoredRecord>(
   const renderCells = ([first = "", ...rest]: Cells) =>
     renderCard(first, rest.join(" · "));
   const renderRow: ListRenderItem<PreviewRow<Item>> = ({ item }) => {
-    if ("id" in item) return renderCells(format.toCells(item));
+    if ("id" in item) return renderCells(definition.toCells(item));
     if ("group" in item)
       return (
         <Text role="heading" style={[base.listRow, base.heading]}>
@@ -60,8 +60,8 @@ export const ImportPreview = <Item extends StoredRecord>(
     return (
       <OverwriteCard
         overwrite={item}
-        columns={format.columns}
-        verdicts={verdictsFor(format)}
+        columns={definition.columns}
+        verdicts={verdictsFor(definition)}
         verdict={verdictOn(item, decisions)}
         onChoose={(verdict) =>
           session.decide({

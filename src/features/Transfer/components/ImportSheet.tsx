@@ -4,13 +4,13 @@ import { useStore } from "zustand";
 import { ActionButton } from "@/common/components/ActionButton";
 import { Sheet } from "@/common/components/Sheet";
 import type { RecordList } from "@/common/hooks/useRecordList";
+import type { ColumnChoice } from "@/core/formats/table/types";
+import { verdictOn } from "@/core/merge/decide";
+import type { StoredRecord } from "@/core/records/types";
 import { ColumnChooser } from "@/features/Transfer/components/ColumnChooser";
 import { ImportPreview } from "@/features/Transfer/components/ImportPreview";
 import { SourceChooser } from "@/features/Transfer/components/SourceChooser";
 import { createImportSession } from "@/features/Transfer/services/importStore";
-import type { StoredRecord } from "@/utils/functions/records/types";
-import { verdictOn } from "@/utils/functions/textFile/decide";
-import type { ColumnChoice } from "@/utils/functions/textFile/layout";
 
 type ImportSheetProps<Item extends StoredRecord> = {
   list: RecordList<Item>;
@@ -37,7 +37,7 @@ export const ImportSheet = <Item extends StoredRecord>({
     [plan, decisions],
   );
   const tabular = (isChoosingColumns || !plan) && reading?.tabular;
-  const categoryProblem = session.format.checkCategory?.(targetCategory);
+  const categoryProblem = session.definition.checkCategory?.(targetCategory);
   const handleColumns = (columns: ColumnChoice) => {
     setIsChoosingColumns(false);
     void session.setOptions({ columns });
@@ -57,7 +57,7 @@ export const ImportSheet = <Item extends StoredRecord>({
   return (
     <Sheet
       title={t("import.title", {
-        section: t(`${section.format.rules.name}.title`),
+        section: t(`${section.definition.name}.title`),
       })}
       onClose={onClose}
       progress={
@@ -80,7 +80,7 @@ export const ImportSheet = <Item extends StoredRecord>({
     >
       {tabular ? (
         <ColumnChooser
-          columns={section.format.columns}
+          columns={section.definition.columns}
           {...tabular}
           onChoose={handleColumns}
         />

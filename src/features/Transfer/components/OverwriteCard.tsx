@@ -6,15 +6,15 @@ import { MatchText } from "@/common/components/MatchText";
 import { Pills } from "@/common/components/Pills";
 import { directionOf } from "@/common/styles/direction";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import type { Verdict } from "@/core/merge/decide";
+import type { Overwrite } from "@/core/merge/plan";
+import type { StoredRecord } from "@/core/records/types";
+import type { Column } from "@/core/sections/types";
 import {
   compareTexts,
   type Span,
 } from "@/features/Transfer/services/difference";
 import { useTransferStyles } from "@/features/Transfer/styles/useTransferStyles";
-import type { StoredRecord } from "@/utils/functions/records/types";
-import type { Verdict } from "@/utils/functions/textFile/decide";
-import type { Overwrite } from "@/utils/functions/textFile/plan";
-import type { Column } from "@/utils/functions/textFile/types";
 
 type OverwriteCardProps = {
   overwrite: Overwrite<StoredRecord>;

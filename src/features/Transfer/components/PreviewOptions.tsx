@@ -8,16 +8,16 @@ import { CategoryField } from "@/common/components/CategoryField";
 import { Pills } from "@/common/components/Pills";
 import { SwitchRow } from "@/common/components/SwitchRow";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import type { Verdict } from "@/core/merge/decide";
+import type { ImportPlan } from "@/core/merge/plan";
+import type { CategoryCount } from "@/core/records/categories";
+import type { StoredRecord } from "@/core/records/types";
 import type { ImportSession } from "@/features/Transfer/services/importStore";
 import {
   unusedColumns,
   verdictsFor,
 } from "@/features/Transfer/services/previewRows";
-import type { CategoryCount } from "@/utils/functions/categories";
-import type { StoredRecord } from "@/utils/functions/records/types";
 import { abridge, cleanAndTrim } from "@/utils/functions/text";
-import type { Verdict } from "@/utils/functions/textFile/decide";
-import type { ImportPlan } from "@/utils/functions/textFile/plan";
 import { describeProblem } from "@/utils/translates/i18n";
 
 export type PreviewProps<Item extends StoredRecord> = {
@@ -36,28 +36,28 @@ export const PreviewOptions = <Item extends StoredRecord>({
 }: PreviewProps<Item>) => {
   const { t } = useTranslation();
   const base = useBaseStyles();
-  const { format } = session;
+  const { definition } = session;
   const { reading, sources, options, decisions } = useStore(session.store);
   const [typed, setTyped] = useState(session.store.getState().targetCategory);
-  const doubtful = useMemo(
-    () => plan.overwrites.filter(({ doubt }) => doubt),
+  const conflicts = useMemo(
+    () => plan.overwrites.filter(({ conflict }) => conflict),
     [plan],
   );
   const unused = useMemo(
     () => (reading?.tabular ? unusedColumns(reading.tabular) : []),
     [reading],
   );
-  const doubt = doubtful[0]?.doubt;
-  const problem = format.checkCategory?.(cleanAndTrim(typed));
+  const conflict = conflicts[0]?.conflict;
+  const problem = definition.checkCategory?.(cleanAndTrim(typed));
   const handleCategory = (text: string) => {
     setTyped(text);
     void session.setTargetCategory(cleanAndTrim(text));
   };
-  // A row that is not in doubt keeps its own choice.
+  // A row that is not in conflict keeps its own choice.
   const handleForAll = (forAll: Verdict) => {
-    const inDoubt = new Set(doubtful.map(({ record }) => record.id));
+    const inConflict = new Set(conflicts.map(({ record }) => record.id));
     const kept = Object.entries(decisions.byId ?? {}).filter(
-      ([id]) => !inDoubt.has(id),
+      ([id]) => !inConflict.has(id),
     );
     session.decide({ forAll, byId: Object.fromEntries(kept) });
   };
@@ -88,14 +88,14 @@ export const PreviewOptions = <Item extends StoredRecord>({
           {t("import.unusedColumns", { numbers: unused.join(", ") })}
         </Text>
       )}
-      {doubt && (
+      {conflict && (
         <View style={base.card}>
           <Text style={base.text}>
-            {t(`import.${doubt}`, { count: doubtful.length })}
+            {t(`import.${conflict}`, { count: conflicts.length })}
           </Text>
           <Pills
             label={t("import.forAll")}
-            options={verdictsFor(format).map((value) => ({
+            options={verdictsFor(definition).map((value) => ({
               value,
               label: t(`import.all.${value}`),
             }))}
@@ -113,7 +113,7 @@ export const PreviewOptions = <Item extends StoredRecord>({
           }
         />
       )}
-      {format.categoryColumn !== undefined && (
+      {definition.categoryColumn !== undefined && (
         <CategoryField
           label={t("field.category")}
           categories={categories}
@@ -134,7 +134,7 @@ export const PreviewOptions = <Item extends StoredRecord>({
           onChange={(isOn) => session.setOptions({ isHeaderIgnored: !isOn })}
         />
       )}
-      {format.fromDocument &&
+      {definition.fileKinds.includes("documents") &&
         sources.length === 1 &&
         !reading?.tabular?.table.exports.length && (
           <SwitchRow

@@ -5,12 +5,11 @@ import { Text } from "react-native-paper";
 import { useStore } from "zustand";
 import { ActionButton } from "@/common/components/ActionButton";
 import { Field } from "@/common/components/Field";
+import type { Section } from "@/common/services/section/createSection";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import type { StoredRecord } from "@/core/records/types";
 import { undoLastImport } from "@/features/Transfer/services/importRecords";
 import type { ImportSession } from "@/features/Transfer/services/importStore";
-import type { StoredRecord } from "@/utils/functions/records/types";
-import type { Section } from "@/utils/services/section/createSection";
-import { describeProblem } from "@/utils/translates/i18n";
 
 type SourceChooserProps<Item extends StoredRecord> = {
   section: Section<Item>;
@@ -44,11 +43,11 @@ export const SourceChooser = <Item extends StoredRecord>({
     >
       {problem && (
         <Text role="alert" style={[base.card, base.error]}>
-          {describeProblem(problem)}
+          {problem}
         </Text>
       )}
       <Text style={base.text}>
-        {t(`${section.format.rules.name}.importHint`)}
+        {t(`${section.definition.name}.importHint`)}
       </Text>
       <Text style={base.muted}>{t("import.promise")}</Text>
       <ActionButton

@@ -1,8 +1,8 @@
 import { useCallback, useState } from "react";
 import type { RecordList } from "@/common/hooks/useRecordList";
+import type { StoredRecord } from "@/core/records/types";
 import { ExportSheet } from "@/features/Transfer/components/ExportSheet";
 import { ImportSheet } from "@/features/Transfer/components/ImportSheet";
-import type { StoredRecord } from "@/utils/functions/records/types";
 
 /** The Import and Export sheets of a list tab. */
 export const useTransferSheets = <Item extends StoredRecord>(

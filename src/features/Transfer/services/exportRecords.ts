@@ -1,47 +1,36 @@
+import type { Section } from "@/common/services/section/createSection";
+import { exportRecords } from "@/core/exporting";
+import type { StoredRecord } from "@/core/records/types";
+import type { FileKindName } from "@/core/sections/types";
 import { datedFileName } from "@/utils/functions/fileNames";
-import { problemOf } from "@/utils/functions/problem";
-import type { StoredRecord } from "@/utils/functions/records/types";
-import { writeFile } from "@/utils/functions/textFile/write";
 import { showToast } from "@/utils/services/feedback";
-import { files } from "@/utils/services/files";
-import type { OutgoingFile } from "@/utils/services/fileTypes";
-import { Cancelled, type Pacing, runPaced } from "@/utils/services/pacing";
-import type { Section } from "@/utils/services/section/createSection";
-import { describeProblem, t } from "@/utils/translates/i18n";
+import { type Destination, handOver } from "@/utils/services/files/handOver";
+import type { OutgoingFile } from "@/utils/services/files/types";
+import { type Pacing, runPaced } from "@/utils/services/pacing";
+import { t } from "@/utils/translates/i18n";
 
 export type Selection<Item> =
   | { scope: "all" }
   | { scope: "category"; category: string }
   | { scope: "search" | "entry"; records: readonly Item[]; subject?: string };
 
-export type Destination = "share" | "folder";
-
-/** Hands a file to the user. Resolves to false on cancel or failure. */
-export const sendFile = async (
+/** Hands an export to the user. Resolves to false on cancel or failure. */
+export const sendExport = async (
   pending: OutgoingFile | Promise<OutgoingFile>,
   destination: Destination = "share",
 ): Promise<boolean> => {
-  try {
-    const file = await pending;
-    if (destination === "share") return !!(await files.share(file));
-    const name = await files.saveToFolder?.(file);
-    if (name) showToast({ message: t("export.saved", { name }) });
-    return !!name;
-  } catch (error) {
-    if (error instanceof Cancelled) return false;
-    const detail = describeProblem(problemOf(error, "fileNotWritten"));
-    showToast({ message: t("export.failed"), detail });
-    return false;
-  }
+  const sent = await handOver(pending, destination, t("export.failed"));
+  if (sent?.how === "saved") showToast({ message: t("export.saved", sent) });
+  return !!sent;
 };
 
-/** Writes the selected records as a text file, and remembers having done so. */
+/** Writes the selected records as a file, and remembers having done so. */
 export const createExport = async <Item extends StoredRecord>(
   section: Section<Item>,
-  selection: Selection<Item>,
+  selection: Selection<Item> & { kind?: FileKindName },
   pacing?: Pacing,
 ): Promise<OutgoingFile> => {
-  const { format } = section;
+  const { definition } = section;
   const category = "category" in selection ? selection.category : undefined;
   const { records, made } = await section.beginExport(
     selection.scope,
@@ -56,9 +45,12 @@ export const createExport = async <Item extends StoredRecord>(
             ("category" in record && record.category === category),
         );
   const subject = "records" in selection ? selection.subject : category;
+  const { extension, ...file } = await runPaced(
+    exportRecords(definition, selected, made, selection.kind),
+    pacing,
+  );
   return {
-    name: datedFileName(format.rules.name, "txt", new Date(), subject),
-    text: await runPaced(writeFile(format, selected, made), pacing),
-    mimeType: "text/plain",
+    ...file,
+    name: datedFileName(definition.name, extension, new Date(), subject),
   };
 };

@@ -1,12 +1,9 @@
-import { Refusal } from "@/utils/functions/problem";
-import type { StoredRecord } from "@/utils/functions/records/types";
-import { type Decisions, toRevision } from "@/utils/functions/textFile/decide";
-import type { ImportPlan } from "@/utils/functions/textFile/plan";
-import { stage } from "@/utils/functions/work";
+import type { Section } from "@/common/services/section/createSection";
+import type { Decisions } from "@/core/merge/decide";
+import type { ImportPlan } from "@/core/merge/plan";
+import type { StoredRecord } from "@/core/records/types";
 import { reportFailure, showToast } from "@/utils/services/feedback";
-import { createIdSource } from "@/utils/services/identity";
-import { type Pacing, runPaced } from "@/utils/services/pacing";
-import type { Section } from "@/utils/services/section/createSection";
+import type { Pacing } from "@/utils/services/pacing";
 import { t } from "@/utils/translates/i18n";
 
 export const undoLastImport = async <Item extends StoredRecord>(
@@ -24,29 +21,15 @@ export const saveImport = async <Item extends StoredRecord>(
   decisions: Decisions,
   pacing: Pacing,
 ): Promise<boolean> => {
-  let added = 0;
-  const receipt = await reportFailure(
-    section.importRecords(async (records, stamp) => {
-      // What the user confirmed is no longer what would happen.
-      if (records !== plan.basis)
-        throw new Refusal({ code: "changedMeanwhile" });
-      const work = toRevision(
-        plan,
-        decisions,
-        section.format,
-        stamp,
-        createIdSource(stamp),
-      );
-      const revision = await runPaced(stage(0, 0.2, work), pacing);
-      added = revision.added?.length ?? 0;
-      return revision;
-    }, pacing),
+  const undoRecord = await reportFailure(
+    section.importRecords(plan, decisions, pacing),
   );
-  if (!receipt) return false;
+  if (!undoRecord) return false;
+  const added = undoRecord.added.length;
   const counts = {
     added,
-    updated: receipt.replaced.length,
-    removed: receipt.removed.length,
+    updated: undoRecord.replaced.length,
+    removed: undoRecord.removed.length,
   };
   showToast(
     added + counts.updated + counts.removed === 0

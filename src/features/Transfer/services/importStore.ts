@@ -1,20 +1,16 @@
 import { createStore } from "zustand";
+import type { Section } from "@/common/services/section/createSection";
+import type { Reading, ReadOptions, Source } from "@/core/formats/types";
+import { openImport } from "@/core/importing";
+import type { Decisions } from "@/core/merge/decide";
+import type { ImportPlan } from "@/core/merge/plan";
+import type { StoredRecord } from "@/core/records/types";
 import { saveImport } from "@/features/Transfer/services/importRecords";
 import { readPicked } from "@/features/Transfer/services/readPicked";
-import { type Problem, problemOf } from "@/utils/functions/problem";
-import type { StoredRecord } from "@/utils/functions/records/types";
-import type { Decisions } from "@/utils/functions/textFile/decide";
-import { type ImportPlan, planImport } from "@/utils/functions/textFile/plan";
-import {
-  type Reading,
-  type ReadOptions,
-  readSources,
-  type Source,
-} from "@/utils/functions/textFile/read";
-import { stage } from "@/utils/functions/work";
-import { files } from "@/utils/services/files";
+import { createProgressMeter } from "@/utils/functions/work";
+import { explainError } from "@/utils/services/feedback";
+import { files } from "@/utils/services/files/files";
 import { Cancelled, type Pacing, runPaced } from "@/utils/services/pacing";
-import type { Section } from "@/utils/services/section/createSection";
 
 export type ImportState<Item> = {
   sources: readonly Source[];
@@ -24,7 +20,7 @@ export type ImportState<Item> = {
   reading: Reading | undefined;
   plan: ImportPlan<Item> | undefined;
   decisions: Decisions;
-  problem: Problem | undefined;
+  problem: string | undefined;
   activity: "reading" | "saving" | undefined;
 };
 
@@ -49,13 +45,12 @@ const START = {
 export const createImportSession = <Item extends StoredRecord>(
   section: Section<Item>,
 ) => {
-  const { format } = section;
+  const { definition } = section;
   const store = createStore<ImportState<Item>>(() => START);
   const progress = createStore(() => 0);
   const { getState: get, setState: set } = store;
   let running = new AbortController();
-  /** The options that the stored reading was made with. */
-  let readWith: ReadOptions | undefined;
+  let previewSources = openImport(definition, []);
 
   /** Starts new work in place of any that is still under way. */
   const begin = (activity: ImportState<Item>["activity"]) => {
@@ -65,7 +60,7 @@ export const createImportSession = <Item extends StoredRecord>(
     progress.setState(0);
     return {
       signal: running.signal,
-      onProgress: (fraction: number) => progress.setState(fraction),
+      onProgress: createProgressMeter(progress.setState),
     } satisfies Pacing;
   };
 
@@ -74,29 +69,20 @@ export const createImportSession = <Item extends StoredRecord>(
     const pacing = begin("reading");
     try {
       const sources = read ? await read() : get().sources;
-      const { options } = get();
-      const reading =
-        (options === readWith && get().reading) ||
-        (await runPaced(
-          stage(0, 0.6, readSources(sources, format, options)),
-          pacing,
-        ));
-      const { pastExports } = await section.readHistory();
-      const work =
-        reading.checked &&
-        planImport(reading.checked, format, {
-          records: section.useStore.getState().records,
-          exports: reading.tabular?.table.exports,
-          pastExports,
-          targetCategory: get().targetCategory || undefined,
-        });
-      const plan = work && (await runPaced(stage(0.6, 1, work), pacing));
       if (pacing.signal.aborted) return;
-      readWith = options;
-      set({ sources, reading, plan, activity: undefined });
+      if (read) previewSources = openImport(definition, sources);
+      const { pastExports } = await section.readHistory();
+      const work = previewSources(get().options, {
+        records: section.useStore.getState().records,
+        pastExports,
+        targetCategory: get().targetCategory || undefined,
+      });
+      const shown = await runPaced(work, pacing);
+      if (!pacing.signal.aborted)
+        set({ sources, ...shown, activity: undefined });
     } catch (error) {
       if (error instanceof Cancelled || pacing.signal.aborted) return;
-      set({ ...START, problem: problemOf(error, "fileNotRead") });
+      set({ ...START, problem: explainError(error, "fileNotRead") });
     }
   };
 
@@ -108,18 +94,21 @@ export const createImportSession = <Item extends StoredRecord>(
   return {
     store,
     progress,
-    format,
+    definition,
 
     chooseFiles: async () => {
       try {
-        const picked = await files.pick(!!format.fromDocument);
-        if (picked.length > 0) await open(() => readPicked(picked));
-      } catch {
-        set({ problem: { code: "fileNotRead" } });
+        const picked = await files.pick(
+          definition.fileKinds.includes("documents"),
+        );
+        if (picked.length > 0) await open(() => readPicked(picked, definition));
+      } catch (error) {
+        set({ problem: explainError(error, "fileNotRead") });
       }
     },
 
-    paste: (text: string) => open(async () => [{ name: "", text }]),
+    paste: (text: string) =>
+      open(async () => [{ name: "", bytes: new TextEncoder().encode(text) }]),
 
     setOptions: (options: ReadOptions) => {
       set({ options: { ...get().options, ...options }, decisions: {} });

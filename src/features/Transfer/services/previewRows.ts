@@ -1,17 +1,12 @@
 import range from "lodash/range";
-import type { StoredRecord } from "@/utils/functions/records/types";
-import type { Verdict } from "@/utils/functions/textFile/decide";
-import type {
-  ImportPlan,
-  Overwrite,
-  PlannedLine,
-} from "@/utils/functions/textFile/plan";
-import type { Reading } from "@/utils/functions/textFile/read";
-import { filledWidth } from "@/utils/functions/textFile/rows";
-import type { InvalidLine } from "@/utils/functions/textFile/types";
+import { filledWidth } from "@/core/formats/text/rows";
+import type { InvalidLine, Reading } from "@/core/formats/types";
+import type { Verdict } from "@/core/merge/decide";
+import type { ImportPlan, Overwrite, PlannedLine } from "@/core/merge/plan";
+import type { StoredRecord } from "@/core/records/types";
 
 export type PreviewGroup =
-  "doubtful" | "invalid" | "overwrites" | "missing" | "repeated" | "added";
+  "conflicts" | "invalid" | "overwrites" | "missing" | "repeated" | "added";
 
 /** The plan's own objects serve as rows, since there may be a million. */
 export type PreviewRow<Item> =
@@ -26,9 +21,9 @@ export const toPreviewRows = <Item extends StoredRecord>(
   plan: ImportPlan<Item>,
 ): PreviewRow<Item>[] => {
   const groups: [PreviewGroup, PreviewRow<Item>[]][] = [
-    ["doubtful", plan.overwrites.filter(({ doubt }) => doubt)],
+    ["conflicts", plan.overwrites.filter(({ conflict }) => conflict)],
     ["invalid", plan.invalid],
-    ["overwrites", plan.overwrites.filter(({ doubt }) => !doubt)],
+    ["overwrites", plan.overwrites.filter(({ conflict }) => !conflict)],
     ["missing", plan.missing],
     ["repeated", plan.repeated],
     ["added", plan.added],
@@ -43,8 +38,10 @@ export const toPreviewRows = <Item extends StoredRecord>(
 };
 
 /** The answers that the preview offers for an overwrite. */
-export const verdictsFor = (format: { canKeepBoth?: boolean }): Verdict[] =>
-  format.canKeepBoth ? ["file", "mine", "both"] : ["file", "mine"];
+export const verdictsFor = (definition: {
+  canKeepBoth?: boolean;
+}): Verdict[] =>
+  definition.canKeepBoth ? ["file", "mine", "both"] : ["file", "mine"];
 
 const SAMPLE_ROWS = 2000;
 

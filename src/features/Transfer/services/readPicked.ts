@@ -1,25 +1,19 @@
-import sumBy from "lodash/sumBy";
-import { problemOf } from "@/utils/functions/problem";
-import { checkFileSize, decodeFile } from "@/utils/functions/textFile/decode";
-import type { Source } from "@/utils/functions/textFile/read";
-import type { PickedFile } from "@/utils/services/fileTypes";
+import { checkSourceSizes } from "@/core/formats/sourceSizes";
+import type { Source } from "@/core/formats/types";
+import type { SectionColumns } from "@/core/sections/types";
+import type { PickedFile } from "@/utils/services/files/types";
 
-const toSource = async ({ name, read }: PickedFile): Promise<Source> => {
-  try {
-    return { name, text: decodeFile(await read()) };
-  } catch (error) {
-    return { name, problem: problemOf(error, "fileNotRead") };
-  }
-};
-
-/** Reads picked files as text. Refuses them unread if they are too large. */
+/** Reads picked files. Refuses them unread if they are too large. */
 export const readPicked = async (
   picked: readonly PickedFile[],
+  definition: SectionColumns,
 ): Promise<Source[]> => {
   try {
-    checkFileSize(sumBy(picked, "size"));
+    checkSourceSizes(picked, definition);
     const sources: Source[] = [];
-    for (const file of picked) sources.push(await toSource(file));
+    for (const { name, modifiedAt, read } of picked) {
+      sources.push({ name, modifiedAt, bytes: await read() });
+    }
     return sources;
   } finally {
     picked.forEach((file) => file.release());

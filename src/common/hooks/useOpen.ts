@@ -1,6 +1,0 @@
-import { useNavigation } from "@react-navigation/native";
-import type { ScreenProps } from "@/utils/constants/routes";
-
-/** Navigates from any tab to one of the stack's screens. */
-export const useOpen = () =>
-  useNavigation<ScreenProps<"Tabs">["navigation"]>().navigate;

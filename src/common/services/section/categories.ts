@@ -1,0 +1,37 @@
+import { offerUndo } from "@/common/services/section/actions";
+import type { Section } from "@/common/services/section/createSection";
+import { type Categorised, spellCategory } from "@/core/records/categories";
+import type { StoredRecord } from "@/core/records/types";
+import { reportFailure } from "@/utils/services/feedback";
+import { t } from "@/utils/translates/i18n";
+
+/**
+ * Moves the chosen records to a category, in one change with Undo. Renaming,
+ * merging and splitting are all this. Resolves to whether it was saved.
+ */
+export const moveToCategory = async <Item extends StoredRecord & Categorised>(
+  section: Section<Item>,
+  isChosen: (record: Item) => boolean,
+  target: string,
+): Promise<boolean> => {
+  // Notes are listed by `updatedAt`, and filing them anew must not shuffle them.
+  const timeField = section.definition.alphabeticalKeyOf
+    ? "updatedAt"
+    : "refiledAt";
+  let category = target;
+  const undoRecord = await reportFailure(
+    section.change((records, stamp) => {
+      const staying = records.filter((record) => !isChosen(record));
+      category = spellCategory(staying, target);
+      return {
+        updated: records
+          .filter((record) => record.category !== category && isChosen(record))
+          .map((record) => ({ ...record, category, [timeField]: stamp })),
+      };
+    }),
+  );
+  if (!undoRecord) return false;
+  const count = undoRecord.replaced.length;
+  offerUndo(section, undoRecord, t("categories.moved", { count, category }));
+  return true;
+};

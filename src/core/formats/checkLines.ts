@@ -1,0 +1,25 @@
+import type { CheckedLines, Line } from "@/core/formats/types";
+import type { SectionColumns } from "@/core/sections/types";
+import type { Problem } from "@/utils/functions/problem";
+import { abridge } from "@/utils/functions/text";
+import { each, type Work } from "@/utils/functions/work";
+
+const SHOWN_CHARACTERS = 200;
+
+/** Sorts lines into valid and invalid. `source` gives a line's text to show. */
+export function* checkLines(
+  candidates: readonly Line[],
+  definition: SectionColumns,
+  source: (index: number) => string,
+  shapeProblem: (index: number) => Problem | undefined,
+): Work<CheckedLines> {
+  const check = definition.createCheck(candidates);
+  const checked: CheckedLines = { lines: [], invalid: [] };
+  yield* each(candidates, (candidate, index) => {
+    const problem = shapeProblem(index) ?? check(candidate.cells);
+    if (!problem) return void checked.lines.push(candidate);
+    const text = abridge(source(index), SHOWN_CHARACTERS);
+    checked.invalid.push({ line: candidate.line, text, problem });
+  });
+  return checked;
+}

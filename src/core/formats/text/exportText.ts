@@ -1,0 +1,36 @@
+import { FILE_VERSION } from "@/core/formats/table/appHeader";
+import { guard } from "@/core/formats/text/guard";
+import { escapeNewlines } from "@/core/formats/text/newlines";
+import type { ExportMark } from "@/core/formats/types";
+import type { StoredRecord } from "@/core/records/types";
+import type { SectionDefinition } from "@/core/sections/types";
+import { mapEach, type Work } from "@/utils/functions/work";
+
+/** Without it Excel reads the file in the system's code page. */
+export const BYTE_ORDER_MARK = "\ufeff";
+
+const toTextCell = (text: string): string => {
+  const cell = guard(escapeNewlines(text));
+  return cell[0] === '"' || cell.includes("\t")
+    ? `"${cell.replace(/"/g, '""')}"`
+    : cell;
+};
+
+/** The text of an export. Records stand in the order given. */
+export function* toExportText<Item extends StoredRecord>(
+  { name: section, columns, toCells }: SectionDefinition<Item>,
+  records: readonly Item[],
+  { exportedAt, scope }: ExportMark,
+): Work<string> {
+  const writeCell = (cell: string, at: number) =>
+    columns[at]?.isText ? toTextCell(cell) : cell;
+  const lines = yield* mapEach(records, (record) =>
+    toCells(record).map(writeCell).join("\t"),
+  );
+  return [
+    `${BYTE_ORDER_MARK}#!pk-${section}\tversion=${FILE_VERSION}\texported=${exportedAt}\tscope=${scope}`,
+    `#!${columns.map(({ name }) => name).join("\t")}`,
+  ]
+    .concat(lines, "")
+    .join("\n");
+}

@@ -1,0 +1,86 @@
+import type { Line } from "@/core/formats/types";
+
+/** No section has nearly this many, and a row of millions would fill memory. */
+const MAX_CELLS = 256;
+
+export const isBlank = (cell: string): boolean => cell.trim() === "";
+
+/** The number of cells in a row, less the empty ones at its end. */
+export const filledWidth = (cells: readonly string[]): number => {
+  let width = cells.length;
+  while (width > 0 && isBlank(cells[width - 1] as string)) width--;
+  return width;
+};
+
+/**
+ * Returns a function that gives the next row of `text` that is not blank. The
+ * text has LF line ends. CSV libraries let a stray quote swallow the following
+ * lines; here only a well-formed, wholly quoted cell is unquoted.
+ */
+export const createRowReader = (
+  text: string,
+  separator: string,
+): (() => Line | undefined) => {
+  const isTabbed = separator === "\t";
+  const canPadQuotes = !isTabbed && separator !== " ";
+  let at = 0;
+  let line = 1;
+  // Both are remembered so that no stretch of the text is searched twice.
+  let nextSeparator = -1;
+  let lineEnd = -1;
+
+  const find = (character: string, from: number): number => {
+    const found = text.indexOf(character, from);
+    return found < 0 ? text.length : found;
+  };
+
+  const skipPadding = (from: number): number => {
+    let end = from;
+    while (canPadQuotes && text[end] === " ") end++;
+    return end;
+  };
+
+  const takeQuoted = (): string | undefined => {
+    const open = skipPadding(at);
+    if (text[open] !== '"') return undefined;
+    let close = find('"', open + 1);
+    while (text[close + 1] === '"') close = find('"', close + 2);
+    if (close === text.length) return undefined;
+    const end = skipPadding(close + 1);
+    if (end < text.length && text[end] !== separator && text[end] !== "\n") {
+      return undefined;
+    }
+    const content = text.slice(open + 1, close);
+    if (close > lineEnd) {
+      if (isTabbed && content.includes("\t")) return undefined;
+      for (; lineEnd < close; line++) lineEnd = find("\n", lineEnd + 1);
+    }
+    at = end;
+    return content.replace(/""/g, '"');
+  };
+
+  const takePlain = (): string => {
+    if (nextSeparator < at) nextSeparator = find(separator, at);
+    const start = at;
+    at = nextSeparator < lineEnd ? nextSeparator : lineEnd;
+    return text.slice(start, at);
+  };
+
+  return () => {
+    while (at < text.length) {
+      lineEnd = find("\n", at);
+      const row: Line = { line, cells: [] };
+      let hasText = false;
+      do {
+        const mayBeQuoted = canPadQuotes || text[at] === '"';
+        const cell = (mayBeQuoted ? takeQuoted() : undefined) ?? takePlain();
+        hasText ||= !isBlank(cell);
+        if (row.cells.length < MAX_CELLS) row.cells.push(cell);
+        else if (cell !== "") row.cells[MAX_CELLS] = cell;
+      } while (at++ < lineEnd);
+      line++;
+      if (hasText) return row;
+    }
+    return undefined;
+  };
+};

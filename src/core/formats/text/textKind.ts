@@ -1,0 +1,19 @@
+import { decodeFile } from "@/core/formats/decode";
+import { toExportText } from "@/core/formats/text/exportText";
+import { splitText } from "@/core/formats/text/splitText";
+import type { FileKind } from "@/core/formats/types";
+
+/** One record a line. */
+export const textKind: FileKind = {
+  *read([source], definition) {
+    return (
+      source && {
+        tables: [yield* splitText(decodeFile(source.bytes), definition)],
+      }
+    );
+  },
+  *write(definition, records, mark) {
+    const content = yield* toExportText(definition, records, mark);
+    return { content, extension: "txt", mimeType: "text/plain" };
+  },
+};

@@ -1,0 +1,46 @@
+import type { SectionName } from "@/utils/functions/problem";
+
+export type StoredRecord = {
+  id: string;
+  createdAt: string;
+  updatedAt: string;
+  /** When a note's category was last renamed, which does not reorder it. */
+  refiledAt?: string;
+};
+
+/** A record's own fields, without its id and times. */
+export type Fields<Item> = Omit<Item, keyof StoredRecord>;
+
+/** What the shared list, search and storage code needs to know of a section. */
+export type RecordRules<Item extends StoredRecord> = {
+  name: SectionName;
+  /** A quick test of a stored value's shape. */
+  isRecord: (value: unknown) => value is Item;
+  /** List order. Different records never tie. */
+  compare: (a: Item, b: Item) => number;
+  /** The text that `compare` orders A–Z, so that the order follows the locale. */
+  alphabeticalKeyOf?: (record: Item) => string;
+  /** What no two records may share. */
+  uniqueKeyOf?: (record: Item) => string;
+  /** Whether a search lists its best matches first, not in list order. */
+  isRanked?: boolean;
+  /** The searched fields, joined with `FIELD_END`. */
+  searchText: (record: Item) => string;
+  tagsOf?: (record: Item) => readonly string[];
+};
+
+/** One all-or-nothing change to a section. */
+export type Revision<Item> = {
+  added?: readonly Item[];
+  /** Each takes the place of the stored record with its id. */
+  updated?: readonly Item[];
+  removed?: readonly Item[];
+};
+
+/** What is needed to take a revision back. */
+export type UndoRecord<Item> = {
+  /** The time that the revision gave every record it added or updated. */
+  stamp: string;
+  replaced: readonly Item[];
+  removed: readonly Item[];
+};

@@ -1,0 +1,35 @@
+import * as z from "zod/mini";
+import { isStoredRecord } from "@/core/records/record";
+import {
+  checkedCategory,
+  checkedText,
+  recordId,
+  recordTimes,
+  tagList,
+} from "@/core/sections/schemaParts";
+import { checkLength } from "@/utils/functions/text";
+
+/** Each field's limits, for the editor, imports and backups alike. */
+export const entryChecks = {
+  key: (text: string) => checkLength("key", text, 200, true),
+  value: (text: string) => checkLength("value", text, 10_000),
+  category: (text: string) => checkLength("category", text, 200),
+};
+
+export const entrySchema = z.object({
+  id: recordId,
+  key: checkedText(entryChecks.key),
+  value: checkedText(entryChecks.value),
+  category: checkedCategory(entryChecks.category),
+  tags: tagList,
+  ...recordTimes,
+});
+
+export type DictEntry = z.output<typeof entrySchema>;
+
+export const isEntry = (value: unknown): value is DictEntry =>
+  isStoredRecord(value) &&
+  typeof value.key === "string" &&
+  typeof value.value === "string" &&
+  typeof value.category === "string" &&
+  Array.isArray(value.tags);

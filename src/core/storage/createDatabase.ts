@@ -1,0 +1,163 @@
+import { nextStamp } from "@/core/records/identity";
+import {
+  commit,
+  finishJournal,
+  type Journal,
+  OutcomeUnknown,
+  readJournal,
+} from "@/core/storage/commit";
+import { planWrite, type WritePlan } from "@/core/storage/layout";
+import { readList } from "@/core/storage/readList";
+import type { StoredList, Snapshot } from "@/core/storage/types";
+import { Refusal } from "@/utils/functions/problem";
+import { createQueue } from "@/utils/functions/serial";
+import { logError } from "@/utils/services/logger";
+import { type Pacing, runPaced } from "@/utils/services/pacing";
+import type { KeyValueStore } from "@/utils/services/storage/types";
+
+export type Write = {
+  storedList: StoredList<unknown>;
+  records: readonly unknown[];
+  /** Allows writing over a list that could not be read. */
+  isForced?: boolean;
+};
+
+export type Transaction = {
+  read: <Item>(storedList: StoredList<Item>) => Promise<Snapshot<Item>>;
+  /** Stores all of the lists or, if it rejects, none. */
+  write: (writes: readonly Write[], pacing?: Pacing) => Promise<void>;
+};
+
+const STORAGE_FULL = /\bfull\b|quota|no space|enospc|out of space/i;
+
+const describeFailure = (error: unknown) =>
+  new Refusal(
+    {
+      code: STORAGE_FULL.test(String(error)) ? "storageFull" : "storageFailed",
+    },
+    { cause: error },
+  );
+
+/** Lists of records over a key-value store, changed all or nothing. */
+export const createDatabase = (keyValueStore: KeyValueStore) => {
+  const enqueue = createQueue();
+  const snapshots = new Map<string, Snapshot<unknown>>();
+  const listeners = new Map<string, (snapshot: Snapshot<unknown>) => void>();
+  let journal: Journal | "unknown" | "unreadable" | undefined = "unknown";
+  let hasReadFailed = false;
+
+  const store = {
+    getItem: async (key: string) => {
+      if (journal === "unreadable") throw new Error("The journal is unread.");
+      if (typeof journal === "object" && key in journal) {
+        return journal[key] ?? null;
+      }
+      return keyValueStore.getItem(key).catch((error: unknown) => {
+        hasReadFailed = true;
+        throw error;
+      });
+    },
+    setItem: keyValueStore.setItem,
+  };
+
+  const publish = (key: string, snapshot: Snapshot<unknown>) => {
+    snapshots.set(key, snapshot);
+    listeners.get(key)?.(snapshot);
+  };
+
+  const read = async <Item>(
+    storedList: StoredList<Item>,
+  ): Promise<Snapshot<Item>> => {
+    const known = snapshots.get(storedList.key) as Snapshot<Item> | undefined;
+    if (known && (!keyValueStore.sharing || known.health === "unreadable")) {
+      return known;
+    }
+    if (known && known.head === (await store.getItem(storedList.key)))
+      return known;
+    const snapshot = await readList(store, storedList);
+    publish(storedList.key, snapshot);
+    return snapshot;
+  };
+
+  const write: Transaction["write"] = async (writes, pacing) => {
+    const plans: {
+      key: string;
+      before: string | null;
+      plan: WritePlan<unknown>;
+    }[] = [];
+    for (const { storedList, records, isForced } of writes) {
+      const current = await read(storedList);
+      const isUnsafe =
+        current.health === "unreadable" ||
+        (hasReadFailed && keyValueStore.forgetsUnreadKeys);
+      if (isUnsafe && !isForced) throw new Refusal({ code: "storageUnread" });
+      const work = planWrite(storedList.key, current, records, nextStamp());
+      const plan = await runPaced(work, pacing);
+      plans.push({ key: storedList.key, before: current.head, plan });
+    }
+    try {
+      // Left in place, an old journal would undo this change at the next launch.
+      if (journal !== undefined) {
+        await finishJournal(
+          keyValueStore,
+          typeof journal === "object" ? journal : {},
+        );
+        journal = undefined;
+      }
+      journal = await commit(keyValueStore, {
+        heads: plans.map(({ key, before, plan }) => ({
+          key,
+          before,
+          after: plan.snapshot.head,
+        })),
+        newParts: plans.flatMap(({ plan }) => plan.newParts),
+        oldParts: plans.flatMap(({ plan }) => plan.oldParts),
+      });
+    } catch (error) {
+      if (error instanceof OutcomeUnknown) {
+        snapshots.clear();
+        journal = "unknown";
+      }
+      throw describeFailure(error);
+    }
+    if (writes.every(({ isForced }) => isForced)) hasReadFailed = false;
+    plans.forEach(({ key, plan }) => publish(key, plan.snapshot));
+    keyValueStore.sharing?.announceChange();
+  };
+
+  /** Runs a job with the storage to itself. */
+  const transact = <Result>(
+    job: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> => {
+    const run = async () => {
+      if (journal === "unknown" || keyValueStore.sharing) {
+        journal = await readJournal(keyValueStore).catch((error: unknown) => {
+          logError("read the journal", error);
+          return "unreadable" as const;
+        });
+      }
+      return job({ read, write });
+    };
+    return enqueue(() => keyValueStore.sharing?.exclusively(run) ?? run());
+  };
+
+  return {
+    transact,
+    /** Tells a list's owner whenever the list has been read or written. */
+    watch: <Item>(
+      storedList: StoredList<Item>,
+      listener: (snapshot: Snapshot<Item>) => void,
+    ) => {
+      listeners.set(storedList.key, (snapshot) =>
+        listener(snapshot as Snapshot<Item>),
+      );
+    },
+    /** Drops all that is held in memory, as at launch. */
+    reset: () =>
+      enqueue(async () => {
+        snapshots.clear();
+        journal = "unknown";
+        hasReadFailed = false;
+      }),
+  };
+};

@@ -1,0 +1,81 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { Directory, File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { unusedFileName } from "@/utils/functions/fileNames";
+import { Refusal } from "@/utils/functions/problem";
+import type { FileService } from "@/utils/services/files/types";
+import { logError } from "@/utils/services/logger";
+
+const sharedFolder = () => new Directory(Paths.cache, "shared");
+
+const tidy = (entry: File | Directory) => {
+  try {
+    if (entry.exists) entry.delete();
+  } catch (error) {
+    // The system empties the cache in time.
+    logError("delete a file", error);
+  }
+};
+
+const namesIn = (folder: Directory) => folder.list().map(({ name }) => name);
+
+const areEqual = (a: Uint8Array, b: Uint8Array) =>
+  a.length === b.length && a.every((byte, at) => byte === b[at]);
+
+export const files: FileService = {
+  pick: async (canPickMany) => {
+    // A MIME filter would grey out CSV and TSV files on Android.
+    const { assets } = await getDocumentAsync({
+      type: "*/*",
+      multiple: canPickMany,
+    });
+    return (assets ?? []).map(({ name, size, uri, lastModified }) => {
+      const copy = new File(uri);
+      return {
+        name,
+        size: size ?? copy.size,
+        modifiedAt: lastModified,
+        read: () => copy.bytes(),
+        release: () => tidy(copy),
+      };
+    });
+  },
+
+  // The receiving app may read the file later, so it stays until next launch.
+  share: async ({ name, content, mimeType }) => {
+    const folder = sharedFolder();
+    folder.create({ idempotent: true });
+    const file = new File(folder, unusedFileName(name, namesIn(folder)));
+    file.create();
+    await file.write(content);
+    await shareAsync(file.uri, { mimeType });
+    return "offered";
+  },
+
+  saveToFolder: async ({ name, content, mimeType }) => {
+    const folder = await Directory.pickDirectoryAsync().catch(
+      (error: unknown) => {
+        if (/cancel/i.test(String(error))) return undefined;
+        throw error;
+      },
+    );
+    if (!folder) return undefined;
+    // Always a new file: overwriting one on Android can leave its old tail.
+    const newName = unusedFileName(name, namesIn(folder));
+    const file = folder.createFile(newName, mimeType);
+    try {
+      const bytes =
+        typeof content === "string"
+          ? new TextEncoder().encode(content)
+          : content;
+      await file.write(bytes);
+      if (areEqual(await file.bytes(), bytes)) return newName;
+      throw new Refusal({ code: "fileNotWritten" });
+    } catch (error) {
+      tidy(file);
+      throw error;
+    }
+  },
+
+  clearShared: () => tidy(sharedFolder()),
+};

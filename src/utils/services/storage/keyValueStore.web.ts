@@ -1,0 +1,45 @@
+import { createStore, delMany, get, setMany } from "idb-keyval";
+import once from "lodash/once";
+import type { KeyValueStore } from "@/utils/services/storage/types";
+
+const NAME = "personal-diary-todo";
+const store = createStore(NAME, "values");
+const otherTabs = new BroadcastChannel(NAME);
+
+// Without this a browser may drop the data when its disk runs low.
+const askToPersist = once(() => void navigator.storage?.persist());
+
+/** Calls made together share a transaction, which halves the time of many. */
+const inBatches = <Item>(run: (items: Item[]) => Promise<void>) => {
+  let waiting: Item[] = [];
+  let done = Promise.resolve();
+  return (item: Item) => {
+    if (waiting.push(item) === 1) {
+      done = Promise.resolve().then(() => {
+        const items = waiting;
+        waiting = [];
+        return run(items);
+      });
+    }
+    return done;
+  };
+};
+
+const put = inBatches<[string, string]>((entries) => setMany(entries, store));
+
+/** AsyncStorage is localStorage on web, which holds only 5 MB. */
+export const keyValueStore: KeyValueStore = {
+  getItem: async (key) => (await get<string>(key, store)) ?? null,
+  setItem: (key, value) => {
+    askToPersist();
+    return put([key, value]);
+  },
+  removeItem: inBatches((keys) => delMany(keys, store)),
+  sharing: {
+    // Locks exist only on localhost and HTTPS.
+    exclusively: async (job) =>
+      navigator.locks ? await navigator.locks.request(NAME, job) : job(),
+    announceChange: () => otherTabs.postMessage(undefined),
+    onChange: (listener) => otherTabs.addEventListener("message", listener),
+  },
+};
