@@ -144,9 +144,11 @@ class App {
       this.page.waitForEvent("download"),
       act(),
     ]);
+    const bytes = await readFile(await download.path());
     return {
       name: download.suggestedFilename(),
-      text: await readFile(await download.path(), "utf8"),
+      bytes,
+      text: bytes.toString(),
     };
   }
 

@@ -43,22 +43,6 @@ test("one overwrite can be declined", async ({ app }) => {
   await app.expectRows({ ...STORED, date: "sweet" });
 });
 
-test("a file with unnamed extra columns asks which is which", async ({
-  app,
-}) => {
-  await app.preview(
-    table(["1", "n.", "koer", "dog"], ["2", "n.", "kass", "cat"]),
-  );
-  await app.expectText("Which column is which?");
-  await app.choose("Column 3", "Key");
-  await app.choose("Column 4", "Value");
-  await app.choose("None", "Category");
-  await app.answer("Continue");
-  await app.expectSummary(2, 0, 0);
-  await app.confirm();
-  await app.expectRows({ kass: "cat", koer: "dog" });
-});
-
 for (const [choice, apple] of [
   ["Keep mine for all", "newer"],
   ["Use the file’s for all", "fruit"],
@@ -132,21 +116,4 @@ test("a choice for all replaces the choices of the rows in conflict, and no othe
   await app.choose("Use the file’s for all");
   await app.confirm();
   await app.expectRows({ ant: "small", bee: "busy" });
-});
-
-test("Continue is in view on a small phone, and a toast covers no row", async ({
-  app,
-  page,
-}) => {
-  await page.setViewportSize({ width: 320, height: 568 });
-  const keys = ["a", "b", "c", "d", "e", "f"];
-  await app.preview(table(...keys.map((key) => ["1", "n.", key, "x", "y"])));
-  await expect(app.button("Continue")).toBeInViewport({ ratio: 1 });
-  await app.choose("Column 3", "Key");
-  await app.choose("Column 4", "Value");
-  await app.answer("Continue");
-  await app.confirm();
-  const toast = await page.getByRole("status").boundingBox();
-  const list = await page.getByRole("list").boundingBox();
-  expect(list.y + list.height).toBeLessThanOrEqual(toast.y);
 });

@@ -1,10 +1,6 @@
-const { expect, table } = require("./app");
-
-const WORDS = table(
-  ["apple", "a crisp #fruit", "Food"],
-  ["barley", "a grain for bread and soup", "Food"],
-  ["photosynthesis", "how plants turn light into sugar #exam", "Biology"],
-);
+const { table } = require("./app");
+const { tourColumns } = require("./tourColumns");
+const { tourEntries, WORDS } = require("./tourEntries");
 
 const PLAIN_LINES = {
   Memories: table(["1999-07-14", "Fireworks by the river"]),
@@ -18,48 +14,6 @@ const PLAIN_LINES = {
   ),
 };
 
-const tourEntries = async (app, look) => {
-  await look("empty list");
-  await app.importText(WORDS);
-  await look("list with a toast");
-  await app.tap("Jump to a letter");
-  await look("letter index");
-  await app.answer("Cancel");
-  await app.search("#");
-  await look("tag suggestions");
-  await app.search("zebra");
-  await expect(app.rows).toHaveCount(0);
-  await look("no match");
-  await app.search("bar");
-  await expect(app.rows).toHaveCount(1);
-  await app.tap("Move to category");
-  await look("move results");
-  await app.answer("Cancel");
-  await app.tap("Clear");
-  await expect(app.rows).toHaveCount(3);
-  await app.swipeLeft(app.row("apple"));
-  await look("swiped row");
-  await app.tap("Delete");
-  await app.answer("Cancel");
-
-  await app.tap("Add");
-  await app.tap("Save");
-  await look("editor with an error");
-  await app.fill({ Key: "apple", Value: "a red #fruit" });
-  await app.tap("Save");
-  await look("overwrite question");
-  await app.answer("Cancel");
-  await app.tap("Back");
-  await look("discard question");
-  await app.answer("Discard");
-  await app.row("apple").tap();
-  await look("entry editor");
-  await app.tap("Delete");
-  await look("delete question");
-  await app.answer("Cancel");
-  await app.tap("Back");
-};
-
 const tourTransfer = async (app, look) => {
   await app.tap("Export");
   await app.choose("One category (1)");
@@ -68,16 +22,7 @@ const tourTransfer = async (app, look) => {
   const { text } = await app.exportFile();
   await app.edit("apple", { Value: "a green #fruit" });
 
-  await app.tap("Import");
-  await look("source chooser");
-  await app.answer("Paste text");
-  await app.fill({ "Pasted text": table(["1", "n.", "koer", "dog"]) });
-  await look("pasted text");
-  await app.answer("Preview");
-  await app.choose("Column 3", "Key");
-  await look("column chooser");
-  await app.answer("Cancel");
-
+  await tourColumns(app, look);
   await app.preview(text.replace("soup", "beer") + "cedar\ta tree\nstray\n");
   await app.choose("Keep mine for all");
   await look("preview with overwrites");

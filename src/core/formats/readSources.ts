@@ -22,7 +22,10 @@ function* checkDocuments(
     (index) => lines[index]?.document?.fileName ?? "",
     (index) => lines[index]?.problem,
   );
-  return { checked: { ...checked, exports: [] }, documents };
+  return {
+    checked: { ...checked, exports: [], isExcerpt: !documents.isArchive },
+    documents,
+  };
 }
 
 /** Reads what the user picked into checked lines. It may throw a `Refusal`. */

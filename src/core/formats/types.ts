@@ -1,3 +1,4 @@
+import type { DocumentsOrigin } from "@/core/formats/documents/types";
 import type { Layout, Table, TableOptions } from "@/core/formats/table/types";
 import type { StoredRecord } from "@/core/records/types";
 import type { SectionColumns, SectionDefinition } from "@/core/sections/types";
@@ -27,7 +28,9 @@ export type Line = { line: number; cells: string[]; document?: DocumentFacts };
 export type InvalidLine = { line: number; text: string; problem: Problem };
 
 /** Files that are one record each, with their cells in the section's columns. */
-export type Documents = { lines: (Line & { problem?: Problem })[] };
+export type Documents = DocumentsOrigin & {
+  lines: (Line & { problem?: Problem })[];
+};
 
 /** What a reader finds in its sources. */
 export type Content = { tables: Table[] } | { documents: Documents };
@@ -35,7 +38,15 @@ export type Content = { tables: Table[] } | { documents: Documents };
 export type CheckedLines = { lines: Line[]; invalid: InvalidLine[] };
 
 /** All that planning needs to know of a file. */
-export type CheckedFile = CheckedLines & { exports: Table["exports"] };
+export type CheckedFile = CheckedLines & {
+  exports: Table["exports"];
+  /** The section's columns that the file lacks, which is not the same as empty. */
+  absentColumns?: readonly number[];
+  /** Whether a cell may carry the apostrophe that guards it in a spreadsheet. */
+  hasGuards?: boolean;
+  /** Loose files say nothing about the records that are not among them. */
+  isExcerpt?: boolean;
+};
 
 export type Reading = {
   /** Missing while the user has to say how the file is to be read. */

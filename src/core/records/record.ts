@@ -16,6 +16,13 @@ export const editedRecord = <Item extends StoredRecord>(
   stamp: string,
 ): Item => ({ ...record, ...fields, updatedAt: stamp });
 
+/** The record in another category, at the place in its list that it had. */
+export const refiledRecord = <Item extends StoredRecord & { category: string }>(
+  record: Item,
+  category: string,
+  stamp: string,
+): Item => ({ ...record, category, refiledAt: stamp });
+
 /** A stored value whose other fields are still to be checked. */
 export const isStoredRecord = (
   value: unknown,

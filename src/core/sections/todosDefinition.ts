@@ -10,7 +10,11 @@ import {
   withDerivedFields,
 } from "@/core/sections/todo";
 import type { Cells, SectionDefinition } from "@/core/sections/types";
-import { atLocalTime, localDayAndTime } from "@/utils/functions/dates";
+import {
+  atLocalTime,
+  compareInstants,
+  localDayAndTime,
+} from "@/utils/functions/dates";
 import { abridge, compareCodeUnits } from "@/utils/functions/text";
 
 const DONE = /^(done|true|yes|y|x|1|completed|hecho|hecha|si|verdadero|✓|✔)$/;
@@ -42,7 +46,7 @@ export const todosDefinition: SectionDefinition<Todo> = {
   isRecord: isTodo,
   compare: (a, b) =>
     Number(a.status === "done") - Number(b.status === "done") ||
-    compareCodeUnits(a.due, b.due) ||
+    compareInstants(a.due, b.due) ||
     compareCodeUnits(a.id, b.id),
   searchText: ({ due, title, notes }) =>
     localDayAndTime(due) + FIELD_END + title + FIELD_END + notes,
@@ -95,7 +99,9 @@ export const todosDefinition: SectionDefinition<Todo> = {
       const date = readDate(due);
       if ("code" in date) return date;
       if (!date.time) return { code: "noTime", text: due };
-      const instant = new Date(`${date.day}T${date.time}:00${date.zone ?? ""}`);
+      const instant = date.zone
+        ? new Date(`${date.day}T${date.time}:00${date.zone}`)
+        : atLocalTime(date.day, date.time);
       if (Number.isNaN(instant.getTime()))
         return { code: "badTime", text: due };
       const offset = readOffset(offsetCell);

@@ -63,3 +63,9 @@ export const localDayAndTime = (instant: string): string => {
 export const atLocalTime = (day: string, time = "00:00"): Date =>
   // Parsed as text, since the constructor turns the year 99 into 1999.
   new Date(`${day}T${time.padStart(5, "0")}:00`);
+
+/** Orders ISO instants, also those past the year 9999, which start with a sign. */
+export const compareInstants = (a: string, b: string): number =>
+  a.length === b.length
+    ? Number(a > b) - Number(a < b)
+    : Date.parse(a) - Date.parse(b);

@@ -1,11 +1,12 @@
 import type { Section } from "@/common/services/section/createSection";
+import { offerUndo } from "@/common/services/section/undo";
 import { createIdSource } from "@/core/records/identity";
 import { editedRecord, lastChange, newRecord } from "@/core/records/record";
 import type { Fields, UndoRecord, StoredRecord } from "@/core/records/types";
 import type { Target } from "@/core/sections/types";
 import { Refusal } from "@/utils/functions/problem";
 import { abridge, firstLine } from "@/utils/functions/text";
-import { ask, reportFailure, showToast } from "@/utils/services/feedback";
+import { ask, reportFailure } from "@/utils/services/feedback";
 import { t } from "@/utils/translates/i18n";
 
 export const findRecord = <Item extends StoredRecord>(
@@ -53,20 +54,6 @@ export const saveRecord = async <Item extends StoredRecord>(
   });
   return (await reportFailure(change)) && saved;
 };
-
-/** Shows a toast from which a change can be taken back. */
-export const offerUndo = <Item extends StoredRecord>(
-  section: Section<Item>,
-  undoRecord: UndoRecord<Item>,
-  message: string,
-): void =>
-  showToast({
-    message,
-    action: {
-      label: t("action.undo"),
-      onPress: () => void reportFailure(section.undo(undoRecord)),
-    },
-  });
 
 /** Asks first. Resolves to its undo record once the record is gone. */
 export const deleteRecord = async <Item extends StoredRecord>(

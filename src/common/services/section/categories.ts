@@ -1,6 +1,7 @@
-import { offerUndo } from "@/common/services/section/actions";
 import type { Section } from "@/common/services/section/createSection";
+import { offerUndo } from "@/common/services/section/undo";
 import { type Categorised, spellCategory } from "@/core/records/categories";
+import { refiledRecord } from "@/core/records/record";
 import type { StoredRecord } from "@/core/records/types";
 import { reportFailure } from "@/utils/services/feedback";
 import { t } from "@/utils/translates/i18n";
@@ -14,10 +15,6 @@ export const moveToCategory = async <Item extends StoredRecord & Categorised>(
   isChosen: (record: Item) => boolean,
   target: string,
 ): Promise<boolean> => {
-  // Notes are listed by `updatedAt`, and filing them anew must not shuffle them.
-  const timeField = section.definition.alphabeticalKeyOf
-    ? "updatedAt"
-    : "refiledAt";
   let category = target;
   const undoRecord = await reportFailure(
     section.change((records, stamp) => {
@@ -26,7 +23,7 @@ export const moveToCategory = async <Item extends StoredRecord & Categorised>(
       return {
         updated: records
           .filter((record) => record.category !== category && isChosen(record))
-          .map((record) => ({ ...record, category, [timeField]: stamp })),
+          .map((record) => refiledRecord(record, category, stamp)),
       };
     }),
   );

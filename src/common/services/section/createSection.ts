@@ -194,7 +194,7 @@ export const createSection = <Item extends StoredRecord>(
       }),
 
     /** The writes of a restore, after which the history no longer applies. */
-    restoreWrites: (records: readonly Item[], isForced: boolean): Write[] =>
+    replaceWrites: (records: readonly Item[], isForced = true): Write[] =>
       [
         { storedList, records },
         { storedList: history.exports, records: [] },

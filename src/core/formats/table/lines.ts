@@ -1,3 +1,5 @@
+import range from "lodash/range";
+import union from "lodash/union";
 import { checkLines } from "@/core/formats/checkLines";
 import { findLayout } from "@/core/formats/table/layout";
 import type {
@@ -70,6 +72,19 @@ function* readLines(
   return yield* checkLines(candidates, definition, source, shapeProblem);
 }
 
+/** The section's columns that neither a header nor any row reaches. */
+const absentFrom = (
+  { rows, columnNames = [] }: Table,
+  choice: ColumnChoice,
+  { columns }: SectionColumns,
+) =>
+  range(columns.length).filter((at) => {
+    const index = choice[at] ?? Infinity;
+    return (
+      !columnNames[index] && !rows.some(({ cells }) => index < cells.length)
+    );
+  });
+
 /** Reads each table by its own layout, and stops at one that needs a choice. */
 export function* readTables(
   tables: readonly Table[],
@@ -87,6 +102,11 @@ export function* readTables(
     checked.lines = checked.lines.concat(read.lines);
     checked.invalid = checked.invalid.concat(read.invalid);
     checked.exports = checked.exports.concat(table.exports);
+    checked.hasGuards = !!table.syntax;
+    checked.absentColumns = union(
+      checked.absentColumns,
+      absentFrom(table, layout.columns, definition),
+    );
   }
   return { checked, tabular };
 }

@@ -19,6 +19,9 @@ export type TextSyntax = {
   isClean: boolean;
 };
 
+/** `number` counts a workbook's sheets from 1. */
+export type Sheet = { number: number; name: string };
+
 /** A file or a sheet split into rows and cells, before any column has a meaning. */
 export type Table = AppHeaders & {
   /** Without blank rows and the app's own header lines. */
@@ -27,6 +30,8 @@ export type Table = AppHeaders & {
   category?: string;
   /** Missing where cells are text as it is shown, with no escapes or guards. */
   syntax?: TextSyntax;
+  /** Its place in a workbook, and the workbook's sheets that hold data. */
+  sheet?: Sheet & { choices: readonly Sheet[] };
 };
 
 /** For each of a section's columns, the file's column that holds it. */
@@ -34,6 +39,8 @@ export type ColumnChoice = readonly (number | undefined)[];
 
 export type TableOptions = {
   columns?: ColumnChoice;
+  /** A sheet's number, or every sheet, each as a category. */
+  sheet?: number | "all";
   /** Reads a row that names the columns as a record like any other. */
   isHeaderIgnored?: boolean;
 };

@@ -9,15 +9,11 @@ import { ReminderWarning } from "@/common/components/ReminderWarning";
 import { SwitchRow } from "@/common/components/SwitchRow";
 import { changeSettings, useSettings } from "@/common/services/settings";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
-import { RestoreDialog } from "@/features/Backup/components/RestoreDialog";
+import { RestoreActions } from "@/features/Backup/components/RestoreActions";
 import {
   BACKUP_REMINDER_ID,
   makeBackup,
 } from "@/features/Backup/services/backup";
-import {
-  pickBackup,
-  type RestoreOffer,
-} from "@/features/Backup/services/restore";
 import { localDayAndTime } from "@/utils/functions/dates";
 import { reportFailure } from "@/utils/services/feedback";
 import { files } from "@/utils/services/files/files";
@@ -29,7 +25,6 @@ export const BackupCard = () => {
   const { t } = useTranslation();
   const base = useBaseStyles();
   const { lastBackupAt, backupReminderOn, backupDay } = useSettings();
-  const [offer, setOffer] = useState<RestoreOffer>();
   const [isBusy, setIsBusy] = useState(false);
   const whileBusy = (job: Promise<void>) => {
     setIsBusy(true);
@@ -68,12 +63,7 @@ export const BackupCard = () => {
           onPress={() => whileBusy(makeBackup("share"))}
         />
       )}
-      <ActionButton
-        mode="outlined"
-        label={t("restore.title")}
-        isDisabled={isBusy}
-        onPress={() => whileBusy(pickBackup().then(setOffer))}
-      />
+      <RestoreActions />
       <SwitchRow
         label={t("backup.reminder")}
         hint={t("backup.reminderHint", { day: backupDay })}
@@ -92,9 +82,6 @@ export const BackupCard = () => {
           />
           <ReminderWarning />
         </>
-      )}
-      {offer && (
-        <RestoreDialog offer={offer} onClose={() => setOffer(undefined)} />
       )}
     </View>
   );

@@ -7,9 +7,9 @@ import { DialogBox } from "@/common/components/DialogBox";
 import { Field } from "@/common/components/Field";
 import { Pills } from "@/common/components/Pills";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import { mergeBackup } from "@/features/Backup/services/merge";
 import {
-  restore,
-  type RestoreMode,
+  replaceWithBackup,
   type RestoreOffer,
 } from "@/features/Backup/services/restore";
 import { SECTIONS } from "@/features/Backup/services/sections";
@@ -21,19 +21,19 @@ const WORD = "REPLACE";
 
 /** Shows what a backup holds, and merges it or replaces everything with it. */
 export const RestoreDialog = ({
-  offer: { backup, added, replaced },
+  offer: { backup, merge },
   onClose,
 }: RestoreDialogProps) => {
   const { t } = useTranslation();
   const base = useBaseStyles();
-  const [mode, setMode] = useState<RestoreMode>("merge");
+  const [mode, setMode] = useState<"merge" | "replace">("merge");
   const [typed, setTyped] = useState("");
   const [isBusy, setIsBusy] = useState(false);
   const isMerge = mode === "merge";
   const handleClose = () => !isBusy && onClose();
   const handleConfirm = async () => {
     setIsBusy(true);
-    if (await restore(backup, mode)) onClose();
+    if (await (isMerge ? mergeBackup : replaceWithBackup)(backup)) onClose();
     else setIsBusy(false);
   };
   return (
@@ -76,9 +76,7 @@ export const RestoreDialog = ({
         onChoose={setMode}
       />
       <Text style={isMerge ? base.muted : base.error}>
-        {isMerge
-          ? t("restore.mergeDetail", { added, replaced })
-          : t("restore.replaceDetail")}
+        {isMerge ? t("restore.mergeDetail", merge) : t("restore.replaceDetail")}
       </Text>
       {!isMerge && (
         <Field

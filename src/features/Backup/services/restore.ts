@@ -1,10 +1,12 @@
-import sumBy from "lodash/sumBy";
 import { database } from "@/common/services/database";
 import { type Backup, readBackup } from "@/core/formats/backup/backupFile";
 import { checkFileSize, decodeFile } from "@/core/formats/decode";
-import { planMerge } from "@/core/merge/mergeBackup";
 import { applyRevision } from "@/core/records/revise";
-import { forEachSection, readWhole } from "@/features/Backup/services/sections";
+import {
+  type MergePreview,
+  previewMerge,
+} from "@/features/Backup/services/merge";
+import { forEachSection } from "@/features/Backup/services/sections";
 import { MAX_BACKUP_MEGABYTES } from "@/utils/constants/limits";
 import { problemOf } from "@/utils/functions/problem";
 import { reportFailure, showToast, tell } from "@/utils/services/feedback";
@@ -14,10 +16,8 @@ import { logError } from "@/utils/services/logger";
 import { runPaced } from "@/utils/services/pacing";
 import { describeProblem, t } from "@/utils/translates/i18n";
 
-export type RestoreMode = "merge" | "replace";
-
 /** A valid backup, and what merging it would do. */
-export type RestoreOffer = { backup: Backup; added: number; replaced: number };
+export type RestoreOffer = { backup: Backup; merge: MergePreview };
 
 /** Lets the user pick a backup. Resolves to nothing on cancel or a bad file. */
 export const pickBackup = async (): Promise<RestoreOffer | undefined> => {
@@ -27,21 +27,7 @@ export const pickBackup = async (): Promise<RestoreOffer | undefined> => {
     if (!file) return undefined;
     checkFileSize(file.size, MAX_BACKUP_MEGABYTES);
     const backup = await runPaced(readBackup(decodeFile(await file.read())));
-    const merges = await forEachSection(backup, async (section, records) => {
-      const stored = section.useStore.getState().records;
-      const plan = await runPaced(
-        planMerge(stored, records, section.definition),
-      );
-      return {
-        added: plan.added.length,
-        replaced: plan.updated.length + plan.removed.length,
-      };
-    });
-    return {
-      backup,
-      added: sumBy(merges, "added"),
-      replaced: sumBy(merges, "replaced"),
-    };
+    return { backup, merge: await previewMerge(backup) };
   } catch (error) {
     logError("read a backup", error);
     const problem = problemOf(error, "notABackup");
@@ -56,26 +42,17 @@ export const pickBackup = async (): Promise<RestoreOffer | undefined> => {
   }
 };
 
-/** Restores all sections or none. Resolves to whether it did. */
-export const restore = async (
-  backup: Backup,
-  mode: RestoreMode,
-): Promise<boolean> => {
+/** Puts a backup in the place of all sections, or of none. Resolves to whether it did. */
+export const replaceWithBackup = async (backup: Backup): Promise<boolean> => {
   const isRestored = await reportFailure(
-    database.transact(async (transaction) => {
+    database.transact(async ({ write }) => {
       const writes = await forEachSection(backup, async (section, added) => {
-        const { definition } = section;
-        const isMerge = mode === "merge";
-        const stored = isMerge ? await readWhole(transaction, section) : [];
-        const revision = isMerge
-          ? await runPaced(planMerge(stored, added, definition))
-          : { added };
         const { records } = await runPaced(
-          applyRevision(stored, revision, definition),
+          applyRevision([], { added }, section.definition),
         );
-        return section.restoreWrites(records, !isMerge);
+        return section.replaceWrites(records);
       });
-      await transaction.write(writes.flat());
+      await write(writes.flat());
       return true;
     }),
   );

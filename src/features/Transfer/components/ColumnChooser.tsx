@@ -9,23 +9,23 @@ import { useBaseStyles } from "@/common/styles/useBaseStyles";
 import { isComplete } from "@/core/formats/table/layout";
 import type { ColumnChoice, Layout, Table } from "@/core/formats/table/types";
 import { filledWidth } from "@/core/formats/text/rows";
-import type { Column } from "@/core/sections/types";
+import type { ReadingProps } from "@/features/Transfer/components/readingProps";
 import { useTransferStyles } from "@/features/Transfer/styles/useTransferStyles";
 import { abridge, firstLine } from "@/utils/functions/text";
 
-type ColumnChooserProps = {
-  columns: readonly Column[];
+type ColumnChooserProps = ReadingProps & {
   table: Table;
   layout: Layout;
-  onChoose: (choice: ColumnChoice) => void;
+  onDone: () => void;
 };
 
 /** Asks which column of a file holds which field. */
 export const ColumnChooser = ({
-  columns,
+  definition: { columns },
   table,
   layout,
-  onChoose,
+  onChange,
+  onDone,
 }: ColumnChooserProps) => {
   const { t } = useTranslation();
   const base = useBaseStyles();
@@ -93,7 +93,10 @@ export const ColumnChooser = ({
           mode="contained"
           label={t("action.continue")}
           isDisabled={!isComplete(choice, columns)}
-          onPress={() => onChoose(choice)}
+          onPress={() => {
+            onChange({ columns: choice });
+            onDone();
+          }}
         />
       </View>
     </>

@@ -4,7 +4,6 @@ import { useStore } from "zustand";
 import { ActionButton } from "@/common/components/ActionButton";
 import { Sheet } from "@/common/components/Sheet";
 import type { RecordList } from "@/common/hooks/useRecordList";
-import type { ColumnChoice } from "@/core/formats/table/types";
 import { verdictOn } from "@/core/merge/decide";
 import type { StoredRecord } from "@/core/records/types";
 import { ColumnChooser } from "@/features/Transfer/components/ColumnChooser";
@@ -26,9 +25,8 @@ export const ImportSheet = <Item extends StoredRecord>({
   // As they were on opening, or saving would draw the preview once more.
   const [categories] = useState(list.categories);
   const [session] = useState(() => createImportSession(section));
-  const { reading, plan, decisions, activity, targetCategory } = useStore(
-    session.store,
-  );
+  const { reading, options, plan, decisions, activity, targetCategory } =
+    useStore(session.store);
   const [isChoosingColumns, setIsChoosingColumns] = useState(false);
   useEffect(() => session.cancel, [session]);
   useEffect(() => session.refresh(), [session, records, activity]);
@@ -38,10 +36,6 @@ export const ImportSheet = <Item extends StoredRecord>({
   );
   const tabular = (isChoosingColumns || !plan) && reading?.tabular;
   const categoryProblem = session.definition.checkCategory?.(targetCategory);
-  const handleColumns = (columns: ColumnChoice) => {
-    setIsChoosingColumns(false);
-    void session.setOptions({ columns });
-  };
   const preview = useMemo(
     () =>
       plan && (
@@ -80,9 +74,15 @@ export const ImportSheet = <Item extends StoredRecord>({
     >
       {tabular ? (
         <ColumnChooser
-          columns={section.definition.columns}
+          definition={section.definition}
+          reading={reading}
+          options={options}
+          onChange={(changed) => {
+            setIsChoosingColumns(true);
+            void session.setOptions(changed);
+          }}
+          onDone={() => setIsChoosingColumns(false)}
           {...tabular}
-          onChoose={handleColumns}
         />
       ) : (
         (preview ??

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { useStore } from "zustand";
-import { ActionButton } from "@/common/components/ActionButton";
 import { CategoryField } from "@/common/components/CategoryField";
 import { Pills } from "@/common/components/Pills";
 import { SwitchRow } from "@/common/components/SwitchRow";
@@ -12,11 +11,10 @@ import type { Verdict } from "@/core/merge/decide";
 import type { ImportPlan } from "@/core/merge/plan";
 import type { CategoryCount } from "@/core/records/categories";
 import type { StoredRecord } from "@/core/records/types";
+import { DocumentsSummary } from "@/features/Transfer/components/DocumentsSummary";
+import { TableSummary } from "@/features/Transfer/components/TableSummary";
 import type { ImportSession } from "@/features/Transfer/services/importStore";
-import {
-  unusedColumns,
-  verdictsFor,
-} from "@/features/Transfer/services/previewRows";
+import { verdictsFor } from "@/features/Transfer/services/previewRows";
 import { abridge, cleanAndTrim } from "@/utils/functions/text";
 import { describeProblem } from "@/utils/translates/i18n";
 
@@ -42,10 +40,6 @@ export const PreviewOptions = <Item extends StoredRecord>({
   const conflicts = useMemo(
     () => plan.overwrites.filter(({ conflict }) => conflict),
     [plan],
-  );
-  const unused = useMemo(
-    () => (reading?.tabular ? unusedColumns(reading.tabular) : []),
-    [reading],
   );
   const conflict = conflicts[0]?.conflict;
   const problem = definition.checkCategory?.(cleanAndTrim(typed));
@@ -81,11 +75,6 @@ export const PreviewOptions = <Item extends StoredRecord>({
           {t("import.newCategories", {
             names: abridge(plan.newCategories.join(", "), 300),
           })}
-        </Text>
-      )}
-      {unused.length > 0 && (
-        <Text style={base.muted}>
-          {t("import.unusedColumns", { numbers: unused.join(", ") })}
         </Text>
       )}
       {conflict && (
@@ -127,27 +116,22 @@ export const PreviewOptions = <Item extends StoredRecord>({
           )}
         />
       )}
-      {reading?.tabular?.layout.headerRow !== undefined && (
-        <SwitchRow
-          label={t("import.hasHeader")}
-          isOn={!options.isHeaderIgnored}
-          onChange={(isOn) => session.setOptions({ isHeaderIgnored: !isOn })}
+      {reading && (
+        <TableSummary
+          definition={definition}
+          reading={reading}
+          options={options}
+          onChange={session.setOptions}
+          onChooseColumns={onChooseColumns}
         />
       )}
-      {definition.fileKinds.includes("documents") &&
-        sources.length === 1 &&
-        !reading?.tabular?.table.exports.length && (
-          <SwitchRow
-            label={t("import.asDocument")}
-            isOn={!reading?.tabular}
-            onChange={(isDocument) => session.setOptions({ isDocument })}
-          />
-        )}
-      {reading?.tabular && (
-        <ActionButton
-          icon="table-column"
-          label={t("import.changeColumns")}
-          onPress={onChooseColumns}
+      {reading && (
+        <DocumentsSummary
+          definition={definition}
+          reading={reading}
+          options={options}
+          onChange={session.setOptions}
+          sources={sources}
         />
       )}
     </View>

@@ -1,6 +1,4 @@
-import range from "lodash/range";
-import { filledWidth } from "@/core/formats/text/rows";
-import type { InvalidLine, Reading } from "@/core/formats/types";
+import type { InvalidLine } from "@/core/formats/types";
 import type { Verdict } from "@/core/merge/decide";
 import type { ImportPlan, Overwrite, PlannedLine } from "@/core/merge/plan";
 import type { StoredRecord } from "@/core/records/types";
@@ -42,18 +40,3 @@ export const verdictsFor = (definition: {
   canKeepBoth?: boolean;
 }): Verdict[] =>
   definition.canKeepBoth ? ["file", "mine", "both"] : ["file", "mine"];
-
-const SAMPLE_ROWS = 2000;
-
-/** The file's columns, counted from 1, that hold text and are not imported. */
-export const unusedColumns = ({
-  table,
-  layout,
-}: NonNullable<Reading["tabular"]>): number[] => {
-  const widths = table.rows
-    .slice(0, SAMPLE_ROWS)
-    .map(({ cells }) => filledWidth(cells));
-  return range(Math.min(layout.width, Math.max(0, ...widths)))
-    .filter((index) => !layout.columns?.includes(index))
-    .map((index) => index + 1);
-};

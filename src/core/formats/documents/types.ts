@@ -1,0 +1,2 @@
+/** Where documents came from. */
+export type DocumentsOrigin = { isArchive?: boolean };
