@@ -51,6 +51,8 @@ export const createExport = async <Item extends StoredRecord>(
   );
   return {
     ...file,
-    name: datedFileName(definition.name, extension, new Date(), subject),
+    name:
+      file.name ??
+      datedFileName(definition.name, extension, new Date(), subject),
   };
 };
