@@ -32,4 +32,5 @@ export const recordTimes = {
   createdAt: instant,
   updatedAt: instant,
   refiledAt: z.optional(instant),
+  textEditedAt: z.optional(instant),
 };
