@@ -6,6 +6,7 @@ const en = {
     scope: "What to export",
     all: "All ({{total}})",
     search: "Search results ({{total}})",
+    selected: "Selected ({{total}})",
     category: "One category ({{total}})",
     howToEdit:
       "Edit the file in any text editor or spreadsheet, and save it as UTF-8 text.",
@@ -21,6 +22,16 @@ const en = {
   problem: {
     isWorkbook:
       "This is a spreadsheet workbook, document or archive. Save it as text first.",
+    zipDamaged:
+      "This file is damaged or incomplete. Save or download it again.",
+    zipUnderstated:
+      "This file is damaged: it unpacks to more than it says. Save or download it again.",
+    zipEncrypted:
+      "This file is protected by a password. Save it without one first.",
+    zipUnknownMethod:
+      "This file is compressed in a way that the app cannot read. Save it again with the usual compression (Deflate).",
+    zipTooLarge:
+      "This file is too large once unpacked: the limit is {{limit}} MB.",
   },
 } as const;
 
@@ -30,6 +41,7 @@ const es: Translation<typeof en> = {
     scope: "Qué exportar",
     all: "Todo ({{total}})",
     search: "Resultados de la búsqueda ({{total}})",
+    selected: "Selección ({{total}})",
     category: "Una categoría ({{total}})",
     howToEdit:
       "Edita el archivo en un editor de texto o una hoja de cálculo y guárdalo como texto UTF-8.",
@@ -45,6 +57,16 @@ const es: Translation<typeof en> = {
   problem: {
     isWorkbook:
       "Es un libro de hoja de cálculo, un documento o un archivo comprimido. Guárdalo antes como texto.",
+    zipDamaged:
+      "Este archivo está dañado o incompleto. Guárdalo o descárgalo de nuevo.",
+    zipUnderstated:
+      "Este archivo está dañado: descomprimido ocupa más de lo que indica. Guárdalo o descárgalo de nuevo.",
+    zipEncrypted:
+      "Este archivo está protegido con contraseña. Guárdalo antes sin ella.",
+    zipUnknownMethod:
+      "Este archivo usa una compresión que la app no puede leer. Guárdalo de nuevo con la habitual (Deflate).",
+    zipTooLarge:
+      "Este archivo es demasiado grande al descomprimirlo: el límite es {{limit}} MB.",
   },
 };
 
