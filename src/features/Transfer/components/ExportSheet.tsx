@@ -13,28 +13,36 @@ import { useBaseStyles } from "@/common/styles/useBaseStyles";
 import type { StoredRecord } from "@/core/records/types";
 import {
   createExport,
+  type Selection,
   sendExport,
 } from "@/features/Transfer/services/exportRecords";
 import { createProgressMeter } from "@/utils/functions/work";
 import { files } from "@/utils/services/files/files";
 import type { Destination } from "@/utils/services/files/handOver";
 
+const SCOPES = ["selected", "all", "search", "category"] as const;
+
 type ExportSheetProps<Item extends StoredRecord> = {
   list: RecordList<Item>;
+  /** The records that the user has ticked, if any. */
+  selected?: readonly Item[];
   onClose: () => void;
 };
 
-/** Writes everything, the search results or one category to a file. */
+/** Writes everything, a selection, the search results or one category to a file. */
 export const ExportSheet = <Item extends StoredRecord>({
   list,
+  selected,
   onClose,
 }: ExportSheetProps<Item>) => {
   const { t } = useTranslation();
   const base = useBaseStyles();
   const { section, records, results, categories } = list;
   // Someone looking at one category would not expect to hand on all of them.
-  const [scope, setScope] = useState<"all" | "search" | "category">(
-    list.category !== undefined && !list.needle ? "category" : "all",
+  const shown =
+    list.category !== undefined && !list.needle ? "category" : "all";
+  const [scope, setScope] = useState<(typeof SCOPES)[number]>(
+    selected ? "selected" : shown,
   );
   const [category = "", setCategory] = useState(
     list.category ?? categories[0]?.name,
@@ -49,32 +57,33 @@ export const ExportSheet = <Item extends StoredRecord>({
   const [stop] = useState(() => new AbortController());
   useEffect(() => () => stop.abort(), [stop]);
   const totals = {
+    selected: selected?.length ?? 0,
     all: records.length,
     search: results.length,
     category: categories.find(({ name }) => name === category)?.count ?? 0,
   };
-  const options = (["all", "search", "category"] as const)
-    .filter(
-      (value) =>
-        value === "all" ||
-        (value === "search" ? list.needle : categories.length > 0),
-    )
-    .map((value) => ({
-      value,
-      label: t(`export.${value}`, { total: totals[value] }),
-    }));
+  const isOffered = {
+    selected: !!selected,
+    all: true,
+    search: !!list.needle,
+    category: categories.length > 0,
+  };
+  const options = SCOPES.filter((value) => isOffered[value]).map((value) => ({
+    value,
+    label: t(`export.${value}`, { total: totals[value] }),
+  }));
 
   const handleExport = async (destination: Destination) => {
     fraction.setState(0);
     setIsWriting(true);
-    const selection =
-      scope === "search"
-        ? { scope, records: results }
-        : scope === "all"
-          ? { scope }
-          : { scope, category };
+    const selections: Record<typeof scope, Selection<Item>> = {
+      selected: { scope: "search", records: selected ?? [] },
+      all: { scope: "all" },
+      search: { scope: "search", records: results },
+      category: { scope: "category", category },
+    };
     const isSent = await sendExport(
-      createExport(section, selection, {
+      createExport(section, selections[scope], {
         signal: stop.signal,
         onProgress: createProgressMeter(fraction.setState),
       }),
