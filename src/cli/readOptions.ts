@@ -4,8 +4,11 @@ import type { Reading, ReadOptions } from "@/core/formats/types";
 import type { SectionColumns } from "@/core/sections/types";
 
 /** The flags that stand for the preview's choices of how a file is read. */
-export const READ_FLAGS = { columns: { type: "string" } } as const;
-export const READ_USAGE = "[--columns 3,4]";
+export const READ_FLAGS = {
+  columns: { type: "string" },
+  sheet: { type: "string" },
+} as const;
+export const READ_USAGE = "[--columns 3,4] [--sheet N|all]";
 
 export type ReadFlags = { [Flag in keyof typeof READ_FLAGS]?: string };
 
@@ -31,12 +34,19 @@ const parseColumns = (
   );
 };
 
+const parseSheet = (flag: string): ReadOptions["sheet"] => {
+  if (flag === "all") return flag;
+  if (/^[1-9]\d*$/.test(flag)) return Number(flag);
+  throw new Error("--sheet takes a number from 1 up, or all.");
+};
+
 export const toReadOptions = (
   definition: SectionColumns,
-  { columns }: ReadFlags,
+  { columns, sheet }: ReadFlags,
 ): ReadOptions => ({
   columns:
     columns === undefined ? undefined : parseColumns(definition, columns),
+  sheet: sheet === undefined ? undefined : parseSheet(sheet),
 });
 
 /** What to say where the preview would ask how the file is to be read. */
