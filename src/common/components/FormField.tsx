@@ -1,3 +1,4 @@
+import noop from "lodash/noop";
 import {
   type Control,
   type FieldValues,
@@ -21,6 +22,17 @@ type FormFieldProps<Form extends FieldValues> = Omit<FieldProps, "value"> & {
   categories?: readonly CategoryCount[];
 };
 
+/** One line of text that wraps, so that all of it shows. Enter still ends it. */
+const WRAPPING_LINE = {
+  multiline: true,
+  numberOfLines: 1,
+  returnKeyType: "done",
+  submitBehavior: "blurAndSubmit",
+  // react-native-web needs these two in place of `submitBehavior`.
+  blurOnSubmit: true,
+  onSubmitEditing: noop,
+} as const;
+
 /** A field bound to a form, and checked as it is typed. */
 export const FormField = <Form extends FieldValues>({
   control,
@@ -41,10 +53,14 @@ export const FormField = <Form extends FieldValues>({
     name,
     rules: { validate },
   });
+  // A field with a keypad of its own holds a short date or number.
+  const isWrapping = !props.multiline && !props.keyboardType;
   const bound = {
+    ...(isWrapping && WRAPPING_LINE),
     ...props,
     value: field.value as string,
-    onChangeText: field.onChange,
+    onChangeText: (text: string) =>
+      field.onChange(isWrapping ? text.replace(/[\r\n]+/g, " ") : text),
     inputRef: field.ref,
     error: fieldState.error?.message,
   };

@@ -2,6 +2,13 @@ import { StyleSheet } from "react-native";
 import { createStyleHook } from "@/common/styles/createStyleHook";
 import { FONT } from "@/utils/constants/fonts";
 
+const INPUT_LINE = 22;
+const INPUT_PADDING = 13;
+
+/** The height of a multiline field that shows so many lines. */
+export const inputHeight = (lines: number): number =>
+  lines * INPUT_LINE + 2 * INPUT_PADDING;
+
 /** For buttons, fields, pills and switches. */
 export const useControlStyles = createStyleHook(({ colors }) =>
   StyleSheet.create({
@@ -26,7 +33,11 @@ export const useControlStyles = createStyleHook(({ colors }) =>
     iconButton: { width: 48, height: 48, margin: 0 },
     field: { gap: 4 },
     input: { backgroundColor: colors.surface },
-    roomyInput: { backgroundColor: colors.surface, minHeight: 160 },
+    inputLines: {
+      lineHeight: INPUT_LINE,
+      paddingTop: INPUT_PADDING,
+      paddingBottom: INPUT_PADDING,
+    },
     inputOutline: { borderRadius: 12 },
     pillTarget: {
       paddingVertical: 4,

@@ -24,7 +24,9 @@ export const coveredProps = (isCovered: boolean): object => ({
 // row. Swipeable rows get `touch-action: none`, which stops a finger scrolling.
 // A sheet overhangs its frame, which a focused field would scroll unless clipped.
 // The focus ring has two tones, so that one of them shows on any ground.
+// A multiline field grows with its text, as it does on a phone.
 const STYLE = `
+textarea { field-sizing: content; }
 [aria-hidden="true"]:not([inert]):has([role="list"]) { display: flex !important; visibility: hidden; }
 [hidden]:has([role="list"]), [style*="display: none"]:has([role="list"]) { display: flex !important; visibility: hidden; }
 [role="list"] * { touch-action: pan-y !important; }
