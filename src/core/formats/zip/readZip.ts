@@ -1,16 +1,18 @@
 import { Inflate, inflateSync, ZipPassThrough } from "fflate";
-import { startOf } from "@/core/formats/decode";
 import { readDirectory, type ZipEntry } from "@/core/formats/zip/directory";
 import { MAX_FILE_MEGABYTES, MEGABYTE } from "@/utils/constants/limits";
 import { Refusal } from "@/utils/functions/problem";
 import type { Work } from "@/utils/functions/work";
 
+export { isZip } from "@/core/formats/zip/isZip";
 export type { ZipEntry };
 
 const METHOD = { stored: 0, deflated: 8 };
 /** Small, since deflated bytes can grow a thousandfold. */
 const PACKED_STEP = 2048;
 const INFLATED_STEP = 16_384;
+/** Up to here a stream's buffers cost more than inflating in one go. */
+const LARGEST_UNSTREAMED = 65_536;
 /** Twice the longest stored block, which is inflated only once it is whole. */
 const LONGEST_SILENCE = 131_072;
 
@@ -21,9 +23,6 @@ const orDamaged = <Result>(read: () => Result): Result => {
     throw new Refusal({ code: "zipDamaged" }, { cause });
   }
 };
-
-export const isZip = (bytes: Uint8Array): boolean =>
-  /^PK(\x03\x04|\x05\x06)/.test(startOf(bytes));
 
 /** An archive's files, without its folders. It may throw a `Refusal`. */
 export const listZip = (bytes: Uint8Array): ZipEntry[] =>
@@ -37,18 +36,17 @@ export const checkInflatedSize = (size: number): void => {
 };
 
 /** Gives a function that turns each next piece of an entry into its content. */
-const createInflater = ({
-  size,
-  packed,
-}: ZipEntry): ((piece: Uint8Array) => Uint8Array) => {
+const createInflater = (
+  { size, packed }: ZipEntry,
+  isWhole: boolean,
+): ((piece: Uint8Array) => Uint8Array) => {
   if (packed.isEncrypted) throw new Refusal({ code: "zipEncrypted" });
   if (packed.method === METHOD.stored) return (piece) => piece;
   if (packed.method !== METHOD.deflated) {
     throw new Refusal({ code: "zipUnknownMethod" });
   }
-  // A stream's buffers cost more than a small entry does. The byte to spare
-  // shows an entry that is longer than it says.
-  if (packed.size <= PACKED_STEP) {
+  if (isWhole) {
+    // The byte to spare shows an entry that is longer than it says.
     return (piece) => inflateSync(piece, { out: new Uint8Array(size + 1) });
   }
   let inflated = new Uint8Array(0);
@@ -74,16 +72,16 @@ export function* streamEntry(
 ): Work<void> {
   const { size, packed } = entry;
   checkInflatedSize(size);
-  const inflate = createInflater(entry);
+  const isWhole = Math.max(size, packed.size) <= LARGEST_UNSTREAMED;
+  const step = isWhole ? packed.size : PACKED_STEP;
+  const inflate = createInflater(entry, isWhole);
   const data = bytes.subarray(packed.start, packed.start + packed.size);
   // It counts and checksums what passes through it.
   const tally = new ZipPassThrough(entry.name);
   tally.ondata = () => {};
 
-  for (let from = 0; from < data.length; from += PACKED_STEP) {
-    const content = orDamaged(() =>
-      inflate(data.subarray(from, from + PACKED_STEP)),
-    );
+  for (let from = 0; from < data.length; from += step) {
+    const content = orDamaged(() => inflate(data.subarray(from, from + step)));
     if (tally.size + content.length > size) {
       throw new Refusal({ code: "zipUnderstated" });
     }

@@ -17,7 +17,7 @@ const SMALLEST_COMPRESSED = 1024;
 const toZipRange = (time: number) =>
   clamp(time, +new Date(1980, 0, 1), +new Date(2099, 11, 31));
 
-function* concatenate(pieces: readonly Uint8Array[]): Work<Uint8Array> {
+export function* concatenate(pieces: readonly Uint8Array[]): Work<Uint8Array> {
   const whole = new Uint8Array(sumBy(pieces, "length"));
   let at = 0;
   yield* each(pieces, (piece) => {

@@ -8,8 +8,19 @@ const en = {
     search: "Search results ({{total}})",
     selected: "Selected ({{total}})",
     category: "One category ({{total}})",
-    howToEdit:
-      "Edit the file in any text editor or spreadsheet, and save it as UTF-8 text.",
+    kind: "Kind of file",
+    kinds: {
+      text: "Text file",
+      workbook: "Excel workbook",
+      documents: "Markdown files",
+    },
+    howToEdit: {
+      text: "Edit the file in any text editor or spreadsheet, and save it as UTF-8 text.",
+      workbook:
+        "Edit the cells in Excel or another spreadsheet, and save it as .xlsx.",
+      documents:
+        "A zip with a file for each note. Unpack it, and edit them in any text editor.",
+    },
     howToReturn:
       "Bring it back with Import: you see each change first, and nothing is doubled.",
     nothing: "There is nothing to export yet.",
@@ -22,6 +33,13 @@ const en = {
   problem: {
     isWorkbook:
       "This is a spreadsheet workbook, document or archive. Save it as text first.",
+    notXlsx:
+      "This is another kind of workbook, a document or an archive. Save it as .xlsx or as text, or unpack it first.",
+    emptyWorkbook: "This workbook has no text in any visible sheet.",
+    noSuchSheet:
+      "That sheet is empty, hidden or missing. Sheets with data: {{text}}.",
+    workbookTooLarge:
+      "This is too much for one workbook: over {{limit}} MB unpacked, it could not be imported again. Export a text file, or one category at a time.",
     zipDamaged:
       "This file is damaged or incomplete. Save or download it again.",
     zipUnderstated:
@@ -43,8 +61,19 @@ const es: Translation<typeof en> = {
     search: "Resultados de la búsqueda ({{total}})",
     selected: "Selección ({{total}})",
     category: "Una categoría ({{total}})",
-    howToEdit:
-      "Edita el archivo en un editor de texto o una hoja de cálculo y guárdalo como texto UTF-8.",
+    kind: "Tipo de archivo",
+    kinds: {
+      text: "Archivo de texto",
+      workbook: "Libro de Excel",
+      documents: "Archivos Markdown",
+    },
+    howToEdit: {
+      text: "Edita el archivo en un editor de texto o una hoja de cálculo y guárdalo como texto UTF-8.",
+      workbook:
+        "Edita las celdas en Excel u otra hoja de cálculo y guárdalo como .xlsx.",
+      documents:
+        "Un zip con un archivo por nota. Descomprímelo y edítalos en un editor de texto.",
+    },
     howToReturn:
       "Recupéralo con Importar: verás cada cambio antes y nada se duplica.",
     nothing: "Aún no hay nada que exportar.",
@@ -57,6 +86,13 @@ const es: Translation<typeof en> = {
   problem: {
     isWorkbook:
       "Es un libro de hoja de cálculo, un documento o un archivo comprimido. Guárdalo antes como texto.",
+    notXlsx:
+      "Es otro tipo de libro, un documento o un archivo comprimido. Guárdalo como .xlsx o como texto, o descomprímelo antes.",
+    emptyWorkbook: "Este libro no tiene texto en ninguna hoja visible.",
+    noSuchSheet:
+      "Esa hoja está vacía, oculta o no existe. Hojas con datos: {{text}}.",
+    workbookTooLarge:
+      "Es demasiado para un solo libro: con más de {{limit}} MB descomprimido, no se podría volver a importar. Exporta un archivo de texto o una categoría cada vez.",
     zipDamaged:
       "Este archivo está dañado o incompleto. Guárdalo o descárgalo de nuevo.",
     zipUnderstated:
