@@ -1,6 +1,8 @@
 import { create } from "zustand";
 import { database } from "@/common/services/database";
+import type { FileKindName } from "@/core/sections/types";
 import type { StoredList } from "@/core/storage/types";
+import type { SectionName } from "@/utils/functions/problem";
 
 export type Settings = {
   backupReminderOn: boolean;
@@ -8,6 +10,8 @@ export type Settings = {
   backupNotificationId: string | null;
   lastBackupAt: string | null;
   calendarPermission: "unknown" | "granted" | "denied";
+  /** The kind of file last chosen in each section's Export sheet. */
+  exportKinds: Partial<Record<SectionName, FileKindName>>;
 };
 
 const DEFAULTS: Settings = {
@@ -16,6 +20,7 @@ const DEFAULTS: Settings = {
   backupNotificationId: null,
   lastBackupAt: null,
   calendarPermission: "unknown",
+  exportKinds: {},
 };
 
 const storedList: StoredList<Settings> = {

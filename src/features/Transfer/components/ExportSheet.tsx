@@ -11,6 +11,7 @@ import { Sheet } from "@/common/components/Sheet";
 import type { RecordList } from "@/common/hooks/useRecordList";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
 import type { StoredRecord } from "@/core/records/types";
+import { useExportKind } from "@/features/Transfer/hooks/useExportKind";
 import {
   createExport,
   type Selection,
@@ -52,6 +53,8 @@ export const ExportSheet = <Item extends StoredRecord>({
     () => sortBy(categories, ({ name }) => name !== list.category),
     [categories, list.category],
   );
+  const { fileKinds } = section.definition;
+  const [kind, chooseKind] = useExportKind(section.definition);
   const [isWriting, setIsWriting] = useState(false);
   const [fraction] = useState(() => createStore(() => 0));
   const [stop] = useState(() => new AbortController());
@@ -83,10 +86,14 @@ export const ExportSheet = <Item extends StoredRecord>({
       category: { scope: "category", category },
     };
     const isSent = await sendExport(
-      createExport(section, selections[scope], {
-        signal: stop.signal,
-        onProgress: createProgressMeter(fraction.setState),
-      }),
+      createExport(
+        section,
+        { ...selections[scope], kind },
+        {
+          signal: stop.signal,
+          onProgress: createProgressMeter(fraction.setState),
+        },
+      ),
       destination,
     );
     if (isSent) onClose();
@@ -125,6 +132,7 @@ export const ExportSheet = <Item extends StoredRecord>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={base.gutter}
       >
+        <Text style={base.text}>{t("export.scope")}</Text>
         <Pills
           label={t("export.scope")}
           options={options}
@@ -141,7 +149,21 @@ export const ExportSheet = <Item extends StoredRecord>({
         {totals[scope] === 0 && (
           <Text style={base.text}>{t("export.nothing")}</Text>
         )}
-        <Text style={base.muted}>{t("export.howToEdit")}</Text>
+        {fileKinds.length > 1 && (
+          <>
+            <Text style={base.text}>{t("export.kind")}</Text>
+            <Pills
+              label={t("export.kind")}
+              options={fileKinds.map((value) => ({
+                value,
+                label: t(`export.kinds.${value}`),
+              }))}
+              chosen={kind}
+              onChoose={chooseKind}
+            />
+          </>
+        )}
+        <Text style={base.muted}>{t(`export.howToEdit.${kind}`)}</Text>
         <Text style={base.muted}>{t("export.howToReturn")}</Text>
       </ScrollView>
     </Sheet>
