@@ -2,13 +2,15 @@ import { Buffer } from "node:buffer";
 import { Platform } from "react-native";
 
 const CACHE = "file:///cache";
+const APP_DOCUMENTS = "file:///documents";
+/** A folder of the user's own. */
 export const DOCUMENTS = "content://documents";
 
 /** The files behind expo-file-system. */
 export const drive = {
   reset() {
     this.files = new Map();
-    this.folders = new Set([CACHE, DOCUMENTS]);
+    this.folders = new Set([CACHE, APP_DOCUMENTS, DOCUMENTS]);
     /** What the user picks as a folder. Without one they cancel. */
     this.chosenFolder = DOCUMENTS;
     /** A write is cut off here without an error, as some providers do. */
@@ -23,16 +25,40 @@ drive.reset();
 
 const parentOf = (uri) => uri.slice(0, uri.lastIndexOf("/"));
 
+const isAndroidPath = (uri) =>
+  Platform.OS === "android" && uri.startsWith("file:");
+
+/** As `Paths.join` does it, which leaves brackets and bars as they are. */
+const encodeInJavaScript = (name) =>
+  encodeURIComponent(name).replace(/%(5B|5D|7C)/g, decodeURIComponent);
+
 class Entry {
-  constructor(...parts) {
-    this.uri = parts.map((part) => part.uri ?? part).join("/");
-    this.name = this.uri.slice(this.uri.lastIndexOf("/") + 1);
+  constructor(parent, ...names) {
+    const start = parent.uri ?? parent;
+    this.uri = [start, ...names.map(encodeInJavaScript)].join("/");
+    // JavaFile.kt passes the address to java.net.URI.
+    if (isAndroidPath(this.uri) && /[^\w!$%&'()*+,./:;=@~-]/.test(this.uri)) {
+      throw new Error("Illegal character in path");
+    }
+  }
+
+  get name() {
+    const name = this.uri.slice(this.uri.lastIndexOf("/") + 1);
+    return this.uri.startsWith("file:") ? decodeURIComponent(name) : name;
+  }
+
+  /** Expo Go on Android lets an app touch only its own two folders. */
+  get isAllowed() {
+    return (
+      !isAndroidPath(this.uri) ||
+      [CACHE, APP_DOCUMENTS].some((own) => this.uri.startsWith(own))
+    );
   }
 }
 
 export class File extends Entry {
   get exists() {
-    return drive.files.has(this.uri);
+    return this.isAllowed && drive.files.has(this.uri);
   }
 
   get size() {
@@ -57,6 +83,7 @@ export class File extends Entry {
   }
 
   async bytes() {
+    if (!this.isAllowed) throw new Error("Missing 'READ' permission");
     if (!this.exists) throw new Error("The file does not exist");
     return new Uint8Array(drive.files.get(this.uri));
   }
@@ -82,7 +109,11 @@ export class Directory extends Entry {
   }
 
   createFile(name) {
-    const file = new File(this, name);
+    // The native side makes this address, and encodes all that needs it.
+    const child = this.uri.startsWith("file:")
+      ? encodeURIComponent(name)
+      : name;
+    const file = new File(`${this.uri}/${child}`);
     file.create();
     return file;
   }
@@ -100,4 +131,7 @@ export class Directory extends Entry {
   }
 }
 
-export const Paths = { cache: new Directory(CACHE) };
+export const Paths = {
+  cache: new Directory(CACHE),
+  document: new Directory(APP_DOCUMENTS),
+};

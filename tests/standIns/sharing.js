@@ -1,4 +1,4 @@
-import { drive } from "./fileSystem";
+import { drive, File } from "./fileSystem";
 
 /** What was offered in the share dialog, as it was at that moment. */
 export const shareDialog = {
@@ -10,5 +10,12 @@ shareDialog.reset();
 
 /** Resolves alike whether the user saves or cancels. */
 export const shareAsync = async (uri, { mimeType }) => {
-  shareDialog.offered.push({ uri, mimeType, text: drive.textOf(uri) });
+  const file = new File(uri);
+  shareDialog.offered.push({
+    uri,
+    mimeType,
+    name: file.name,
+    text: drive.textOf(uri),
+    bytes: await file.bytes(),
+  });
 };

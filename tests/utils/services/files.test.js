@@ -1,5 +1,7 @@
+import { Platform } from "react-native";
+import { toFileName } from "@/utils/functions/fileNames";
 import { files } from "@/utils/services/files/files";
-import { picker } from "../../standIns/documentPicker";
+import { DOWNLOADS, picker } from "../../standIns/documentPicker";
 import { DOCUMENTS, drive } from "../../standIns/fileSystem";
 import { shareDialog } from "../../standIns/sharing";
 
@@ -13,13 +15,30 @@ test("a cancelled pick gives no files", async () => {
   expect(await files.pick(true)).toEqual([]);
 });
 
-test("a picked file is read as its exact bytes, and its copy deleted", async () => {
+test("a picked file is read as its exact bytes, and only a copy is deleted", async () => {
   picker.choose("words.csv", [0xef, 0xbb, 0xbf, 0x61, 0xff]);
   const [file] = await files.pick(false);
   expect(file).toMatchObject({ name: "words.csv", size: 5 });
   expect([...(await file.read())]).toEqual([0xef, 0xbb, 0xbf, 0x61, 0xff]);
   file.release();
-  expect(drive.files.size).toBe(0);
+  expect([...drive.files.keys()]).toEqual(
+    Platform.OS === "android" ? [`${DOWNLOADS}/0-words.csv`] : [],
+  );
+});
+
+test("a file is shared under its name, whatever character the user typed", async () => {
+  const names = Array.from(
+    { length: 0x100 },
+    (_, code) => `${toFileName(`${code}${String.fromCharCode(code)}猫`)}.txt`,
+  );
+  for (const name of names) await files.share({ ...words, name });
+  expect(shareDialog.offered.map(({ name }) => name)).toEqual(names);
+});
+
+test("bytes are shared as they are", async () => {
+  const content = new Uint8Array([0x50, 0x4b, 0, 0xff]);
+  await files.share({ ...words, content });
+  expect(shareDialog.offered[0].bytes).toEqual(content);
 });
 
 test("shared files stay as they were offered until they are cleared", async () => {

@@ -1,10 +1,14 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 import { unusedFileName } from "@/utils/functions/fileNames";
 import { Refusal } from "@/utils/functions/problem";
 import type { FileService } from "@/utils/services/files/types";
 import { logError } from "@/utils/services/logger";
+
+// In Expo Go on Android, the picker's copy lies where the app may not read.
+const PICKS_A_COPY = Platform.OS !== "android";
 
 const sharedFolder = () => new Directory(Paths.cache, "shared");
 
@@ -28,15 +32,18 @@ export const files: FileService = {
     const { assets } = await getDocumentAsync({
       type: "*/*",
       multiple: canPickMany,
+      copyToCacheDirectory: PICKS_A_COPY,
     });
     return (assets ?? []).map(({ name, size, uri, lastModified }) => {
-      const copy = new File(uri);
+      const file = new File(uri);
       return {
         name,
-        size: size ?? copy.size,
+        size: size ?? file.size,
         modifiedAt: lastModified,
-        read: () => copy.bytes(),
-        release: () => tidy(copy),
+        read: () => file.bytes(),
+        release: () => {
+          if (PICKS_A_COPY) tidy(file);
+        },
       };
     });
   },
@@ -45,8 +52,11 @@ export const files: FileService = {
   share: async ({ name, content, mimeType }) => {
     const folder = sharedFolder();
     folder.create({ idempotent: true });
-    const file = new File(folder, unusedFileName(name, namesIn(folder)));
-    file.create();
+    // `new File(folder, name)` leaves "[" in the address, which Java refuses.
+    const file = folder.createFile(
+      unusedFileName(name, namesIn(folder)),
+      mimeType,
+    );
     await file.write(content);
     await shareAsync(file.uri, { mimeType });
     return "offered";

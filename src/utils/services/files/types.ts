@@ -4,7 +4,7 @@ export type PickedFile = {
   /** In milliseconds, where the picker knows it. */
   modifiedAt?: number;
   read: () => Promise<Uint8Array>;
-  /** Deletes the picker's copy, whether or not it was read. */
+  /** Deletes the picker's copy, if it made one; never the user's own file. */
   release: () => void;
 };
 
