@@ -2,8 +2,18 @@ import sumBy from "lodash/sumBy";
 import { checkFileSize } from "@/core/formats/decode";
 import type { SectionColumns } from "@/core/sections/types";
 
+/** Most of a large archive is pictures, which are never inflated. */
+const MAX_ARCHIVE_MEGABYTES = 300;
+const ARCHIVE_NAME = /\.(zip|bear2bk|textpack)$/i;
+
 /** Refuses files that are too large for a section, before they are read. */
 export const checkSourceSizes = (
   files: readonly { name: string; size: number }[],
-  _definition: SectionColumns,
-): void => checkFileSize(sumBy(files, "size"));
+  { fileKinds }: SectionColumns,
+): void => {
+  const others = fileKinds.includes("documents")
+    ? files.filter(({ name }) => !ARCHIVE_NAME.test(name))
+    : files;
+  checkFileSize(sumBy(others, "size"));
+  checkFileSize(sumBy(files, "size"), MAX_ARCHIVE_MEGABYTES);
+};

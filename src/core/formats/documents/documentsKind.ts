@@ -1,43 +1,69 @@
-import { decodeFile } from "@/core/formats/decode";
-import { isProse } from "@/core/formats/documents/prose";
+import { isPartOfExport } from "@/core/formats/documents/folders";
+import { isTable } from "@/core/formats/documents/isTable";
+import { isJson, isMarkdown } from "@/core/formats/documents/names";
+import {
+  isAnyArchive,
+  openSources,
+} from "@/core/formats/documents/openSources";
+import { readNotes } from "@/core/formats/documents/readNotes";
+import { sortFiles } from "@/core/formats/documents/sortFiles";
+import { toDocuments } from "@/core/formats/documents/toDocuments";
+import { writeNotes } from "@/core/formats/documents/writeNotes";
 import { findLayout } from "@/core/formats/table/layout";
-import { splitText } from "@/core/formats/text/splitText";
-import type { Documents, FileKind, Source } from "@/core/formats/types";
-import { withoutExtension } from "@/utils/functions/fileNames";
+import { textKind } from "@/core/formats/text/textKind";
+import type {
+  Content,
+  FileKind,
+  ReadOptions,
+  Source,
+} from "@/core/formats/types";
+import type { SectionColumns } from "@/core/sections/types";
 import { Refusal } from "@/utils/functions/problem";
-import { cleanAndTrim, cleanText } from "@/utils/functions/text";
-import { mapEach } from "@/utils/functions/work";
+import type { Work } from "@/utils/functions/work";
 
-const toDocument = (
-  { name, bytes }: Source,
-  index: number,
-): Documents["lines"][number] => {
-  const place = { line: index + 1, document: { fileName: name } };
-  try {
-    const text = decodeFile(bytes);
-    if (text.startsWith("#!pk-"))
-      throw new Refusal({ code: "exportAmongFiles" });
-    return {
-      ...place,
-      cells: ["", cleanAndTrim(withoutExtension(name)), cleanText(text)],
-    };
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    return { ...place, cells: [], problem: error.problem };
+/** A lone text file's rows, unless it is one note. */
+function* readAsTable(
+  source: Source,
+  definition: SectionColumns,
+  options: ReadOptions,
+): Work<Content | undefined> {
+  if (options.isDocument) return undefined;
+  // This also refuses a backup, and another section's export.
+  const content = yield* textKind.read([source], definition, options);
+  const [table] = content && "tables" in content ? content.tables : [];
+  if (!table || (isJson(source.name) && table.exports.length === 0)) {
+    return undefined;
   }
-};
+  const isChosen = options.isDocument === false || options.columns;
+  return isChosen || isTable(table, findLayout(table, definition, options))
+    ? content
+    : undefined;
+}
 
-/** One note a file. */
+/** One note a file: loose, in an archive, or as another app exports them. */
 export const documentsKind: FileKind = {
   *read(sources, definition, options) {
     if (!definition.fileKinds.includes("documents")) return undefined;
-    const [source] = sources;
-    if (source && sources.length === 1 && !options.isDocument) {
-      if (options.isDocument === false || options.columns) return undefined;
-      const table = yield* splitText(decodeFile(source.bytes), definition);
-      if (!isProse(table, findLayout(table, definition, options)))
-        return { tables: [table] };
-    }
-    return { documents: { lines: yield* mapEach(sources, toDocument) } };
+    const [only] = sources.length === 1 ? sources : [];
+    const isArchive = !!only && isAnyArchive(only.bytes);
+    const mayBeTable = !!only && !isArchive && !isMarkdown(only.name);
+    const table = mayBeTable && (yield* readAsTable(only, definition, options));
+    if (table) return table;
+
+    const files = yield* openSources(sources);
+    if (!files) return undefined;
+    const { notes, attachments, otherFiles } = yield* sortFiles(files);
+    const findings = yield* readNotes(notes);
+    const [first] = findings;
+    if (!first) throw new Refusal({ code: "noNotes" });
+    if (only && !isArchive && first.problem) throw new Refusal(first.problem);
+    const documents = yield* toDocuments(findings, {
+      attachments: attachments.length,
+      otherFiles: otherFiles.length,
+    });
+    documents.isArchive = isArchive && !isPartOfExport(findings, only.name);
+    documents.canBeTable = mayBeTable && first.note?.origin === "files";
+    return { documents };
   },
+  write: writeNotes,
 };

@@ -10,9 +10,8 @@ import {
   type NoteForm,
   notes,
   saveNote,
-  toNoteFile,
+  shareNote,
 } from "@/features/Notes/services/store";
-import { sendExport } from "@/features/Transfer/services/exportRecords";
 import { DEFAULT_CATEGORY } from "@/utils/constants/limits";
 import type { ScreenProps } from "@/utils/constants/routes";
 import { cleanText } from "@/utils/functions/text";
@@ -79,7 +78,9 @@ export const NoteEditor = ({
           mode="outlined"
           icon="share-variant-outline"
           label={t("notes.share")}
-          onPress={() => sendExport(toNoteFile(form.getValues()))}
+          onPress={() =>
+            form.handleSubmit((typed) => shareNote(typed, opened))()
+          }
         />
       )}
     </EditorScreen>

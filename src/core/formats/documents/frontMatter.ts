@@ -1,0 +1,64 @@
+import isPlainObject from "lodash/isPlainObject";
+import { Refusal } from "@/utils/functions/problem";
+
+export type FrontMatter = Record<string, unknown>;
+
+const MAX_CHARACTERS = 32_000;
+const MAX_DEPTH = 20;
+/** Enough for a tool that writes one date twice, and too few to multiply text. */
+const MAX_ALIASES = 8;
+
+const OPENING = /^---[ \t]*\n/;
+const CLOSING = /\n(?:---|\.\.\.)[ \t]*(?:\n\n?|$)/;
+const UUID = "[\\da-f]{8}(?:-[\\da-f]{4}){3}-[\\da-f]{12}";
+const WHOLE_UUID = new RegExp(`^${UUID}$`, "i");
+const ID_LINE = new RegExp(`^id: ${UUID}$`, "m");
+
+// Loaded on first use, as most launches read and write no front matter.
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+const loadYaml = (): typeof import("js-yaml") => require("js-yaml");
+
+export const isUuid = (text: string): boolean => WHOLE_UUID.test(text);
+
+const parse = (yaml: string): unknown => {
+  const { FAILSAFE_SCHEMA, load } = loadYaml();
+  try {
+    return load(yaml, {
+      // Every value stays text, or the title 007 would become 7.
+      schema: FAILSAFE_SCHEMA,
+      // Of a field that is given twice, the last counts.
+      json: true,
+      maxAliases: MAX_ALIASES,
+      maxDepth: MAX_DEPTH,
+    });
+  } catch (cause) {
+    if (!ID_LINE.test(yaml)) return undefined;
+    // Taken as body, an exported note with a typing slip would be doubled.
+    throw new Refusal({ code: "badFrontMatter" }, { cause });
+  }
+};
+
+/**
+ * Splits text with LF line ends. What is no YAML mapping stays in the body.
+ * It may throw a `Refusal`.
+ */
+export const splitFrontMatter = (
+  text: string,
+): { fields: FrontMatter; body: string } => {
+  const opening = OPENING.exec(text);
+  const closing = opening && CLOSING.exec(text.slice(0, MAX_CHARACTERS));
+  const fields = closing && parse(text.slice(opening[0].length, closing.index));
+  return closing && isPlainObject(fields)
+    ? {
+        fields: fields as FrontMatter,
+        body: text.slice(closing.index + closing[0].length),
+      }
+    : { fields: {}, body: text };
+};
+
+/** A line of front matter that every YAML reader takes as this very text. */
+export const toQuotedField = (name: string, text: string): string =>
+  loadYaml().dump(
+    { [name]: text },
+    { forceQuotes: true, quoteStyle: "double", lineWidth: -1 },
+  );
