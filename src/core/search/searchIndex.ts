@@ -1,6 +1,7 @@
 import { findUntouched } from "@/core/records/chunks";
 import type { RecordRules, StoredRecord } from "@/core/records/types";
 import { FIELD_END, fold } from "@/core/search/fold";
+import { findWords, type Words } from "@/core/search/words";
 import type { Work } from "@/utils/functions/work";
 
 /** Many records' folded text in one string, which one `indexOf` can skip. */
@@ -13,6 +14,8 @@ export type Haystack = {
 export type Block<Item> = {
   items: readonly Item[];
   fields: Haystack;
+  /** Only in a ranked section. */
+  words: Words | undefined;
   /** Each record's tags as "#one #two ". */
   tags: Haystack | undefined;
 };
@@ -42,7 +45,7 @@ const tagText = (tags: readonly string[]) =>
 const createBlock = <Item extends StoredRecord>(
   records: readonly Item[],
   from: number,
-  { searchText, tagsOf }: RecordRules<Item>,
+  { searchText, tagsOf, isRanked }: RecordRules<Item>,
 ): Block<Item> => {
   const texts: string[] = [];
   let to = from;
@@ -53,9 +56,11 @@ const createBlock = <Item extends StoredRecord>(
   }
   const items = records.slice(from, to);
   const hasTags = tagsOf && items.some((item) => tagsOf(item).length > 0);
+  const fields = createHaystack(texts);
   return {
     items,
-    fields: createHaystack(texts),
+    fields,
+    words: isRanked ? findWords(fields.text) : undefined,
     tags: hasTags
       ? createHaystack(items.map((item) => tagText(tagsOf(item))))
       : undefined,

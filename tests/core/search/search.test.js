@@ -1,4 +1,6 @@
 import fc from "fast-check";
+import escapeRegExp from "lodash/escapeRegExp";
+import { findCloseMatches } from "@/core/search/closeMatches";
 import { fold } from "@/core/search/fold";
 import { search, toNeedle } from "@/core/search/search";
 import { buildIndex } from "@/core/search/searchIndex";
@@ -16,6 +18,15 @@ describe.each(cases)("$name", ({ entries, queries }) => {
     const found = find(dictionary, recordsOf(dictionary, entries), type);
     expect(found.map(({ key }) => key)).toEqual(keys);
   });
+  for (const { type, closest } of queries.filter((one) => "closest" in one)) {
+    test(`${type} is closest to ${closest}`, () => {
+      const index = finish(
+        buildIndex(recordsOf(dictionary, entries), dictionary),
+      );
+      const [first] = finish(findCloseMatches(index, toNeedle(type)));
+      expect(first?.key ?? null).toBe(closest);
+    });
+  }
 });
 
 test("memories are found by a part of their date", () => {
@@ -43,7 +54,11 @@ test("an index that reuses its blocks follows an edit", () => {
 
 test("a search finds what reading every entry finds, best keys first", () => {
   const anyText = (maxLength) =>
-    fc.string({ unit: fc.constantFrom(..."aAäbßя"), minLength: 1, maxLength });
+    fc.string({
+      unit: fc.constantFrom(..."aAäbßя -."),
+      minLength: 1,
+      maxLength,
+    });
   const rows = fc.sample(fc.tuple(anyText(6), anyText(30)), {
     seed: 1,
     numRuns: 4000,
@@ -51,14 +66,26 @@ test("a search finds what reading every entry finds, best keys first", () => {
   const entries = recordsOf(dictionary, rows);
   const index = finish(buildIndex(entries, dictionary));
   expect(index.length).toBeGreaterThan(1);
-  const property = fc.property(anyText(4).map(toNeedle), (needle) => {
-    const rank = ({ key }) =>
-      Number(fold(key) !== needle) + Number(!fold(key).startsWith(needle));
-    const expected = entries
-      .filter(({ key, value }) => fold(`${key}\n${value}`).includes(needle))
-      .sort((a, b) => rank(a) - rank(b));
-    const found = search(index, needle, dictionary);
-    expect(found.map(({ id }) => id)).toEqual(expected.map(({ id }) => id));
-  });
+  const property = fc.property(
+    anyText(4).map(toNeedle).filter(Boolean),
+    (needle) => {
+      const asWord = RegExp(
+        `(?<!\\p{L})${escapeRegExp(needle)}(?!\\p{L})`,
+        "u",
+      );
+      const rank = ({ key, value }) =>
+        [
+          fold(key) === needle,
+          fold(key).startsWith(needle),
+          asWord.test(fold(`${key}\n${value}`)),
+          true,
+        ].indexOf(true);
+      const expected = entries
+        .filter(({ key, value }) => fold(`${key}\n${value}`).includes(needle))
+        .sort((a, b) => rank(a) - rank(b));
+      const found = search(index, needle, dictionary);
+      expect(found.map(({ id }) => id)).toEqual(expected.map(({ id }) => id));
+    },
+  );
   fc.assert(property, { seed: 1, numRuns: 30 });
 });
