@@ -12,7 +12,8 @@ import { exportRecords } from "@/core/exporting";
 import { checkSourceSizes } from "@/core/formats/sourceSizes";
 import type { ReadOptions } from "@/core/formats/types";
 import { confirmImport, openImport } from "@/core/importing";
-import type { PlanContext } from "@/core/merge/plan";
+import { countLines } from "@/core/merge/decide";
+import type { PlanContext } from "@/core/merge/types";
 import { nextStamp } from "@/core/records/identity";
 import type { StoredRecord } from "@/core/records/types";
 import { dictionaryDefinition } from "@/core/sections/dictionaryDefinition";
@@ -24,14 +25,20 @@ import { localDayAndTime } from "@/utils/functions/dates";
 import { finish } from "@/utils/functions/work";
 import { describeProblem } from "@/utils/translates/i18n";
 
-export const CHECK_FILE_USAGE = `Usage: personal-diary-todo check-file dictionary|notes|memories|todos FILE [--onto FILE] ${READ_USAGE} [--export FILE]`;
+export const CHECK_FILE_USAGE = `Usage: personal-diary-todo check-file dictionary|notes|memories|todos FILE [--onto FILE] ${READ_USAGE} [--keep-meanings] [--export FILE]`;
 
 const KINDS_BY_EXTENSION: Record<string, FileKindName> = {
   ".xlsx": "workbook",
   ".zip": "documents",
 };
 
-type Flags = ReadFlags & { onto?: string; export?: string };
+type Flags = ReadFlags & {
+  onto?: string;
+  export?: string;
+  "keep-meanings"?: boolean;
+};
+
+const DECISIONS = { forAll: "file" } as const;
 
 /** Imports a file as the app does, with the file's side of every choice. */
 const importFile = <Item extends StoredRecord>(
@@ -50,7 +57,7 @@ const importFile = <Item extends StoredRecord>(
   if (!plan) throw new Error(describeNeededChoice(definition, reading));
   return {
     plan,
-    ...finish(confirmImport(definition, plan, { forAll: "file" }, nextStamp())),
+    ...finish(confirmImport(definition, plan, DECISIONS, nextStamp())),
   };
 };
 
@@ -78,17 +85,24 @@ const check = <Item extends StoredRecord>(
   toPrinted: (record: Item) => unknown[] = definition.toCells,
 ) => {
   const options = toReadOptions(definition, flags);
-  const empty = { records: [] };
   const held = flags.onto
-    ? importFile(definition, flags.onto, {}, empty)
-    : empty;
-  const { plan, records } = importFile(definition, path, options, held);
+    ? importFile(definition, flags.onto, {}, { records: [] })
+    : undefined;
+  const { plan, records } = importFile(definition, path, options, {
+    records: held?.records ?? [],
+    bases: held && [finish(held.noteBase())],
+    isKeepingMeanings: flags["keep-meanings"],
+  });
   if (flags.export) exportFile(definition, flags.export, records);
+  const { added, overwritten, unchanged, repeated } = countLines(
+    plan,
+    DECISIONS,
+  );
   return {
-    new: plan.added.length,
-    overwrite: plan.overwrites.length,
-    unchanged: plan.unchanged,
-    repeated: plan.repeated.length,
+    new: added,
+    overwrite: overwritten,
+    unchanged,
+    repeated,
     invalid: plan.invalid.map(({ line, problem }) => ({
       line,
       reason: describeProblem(problem),
@@ -103,7 +117,12 @@ export const checkFile = (args: string[]) => {
   const { positionals, values } = parseArgs({
     args,
     allowPositionals: true,
-    options: { ...READ_FLAGS, onto: text, export: text },
+    options: {
+      ...READ_FLAGS,
+      onto: text,
+      export: text,
+      "keep-meanings": { type: "boolean" },
+    },
   });
   const [section, path] = positionals;
   if (!path || positionals.length > 2) throw new Error(CHECK_FILE_USAGE);
@@ -120,6 +139,7 @@ export const checkFile = (args: string[]) => {
         todo.title,
         todo.reminderOffsetMin,
         todo.status === "done",
+        ...(todo.notes ? [todo.notes] : []),
       ]);
     default:
       throw new Error(CHECK_FILE_USAGE);

@@ -1,12 +1,11 @@
 import { readSources } from "@/core/formats/readSources";
 import type { Reading, ReadOptions, Source } from "@/core/formats/types";
-import { type Decisions, toRevision } from "@/core/merge/decide";
-import {
-  type ImportPlan,
-  type PlanContext,
-  planImport,
-} from "@/core/merge/plan";
-import { createIdSource } from "@/core/records/identity";
+import type { Base } from "@/core/merge/base";
+import type { Decisions } from "@/core/merge/decide";
+import { baseOfImport } from "@/core/merge/noteBase";
+import { planImport } from "@/core/merge/plan";
+import { toRevision } from "@/core/merge/toRevision";
+import type { ImportPlan, PlanContext } from "@/core/merge/types";
 import { applyRevision, type Revised } from "@/core/records/revise";
 import type { StoredRecord } from "@/core/records/types";
 import type { SectionDefinition } from "@/core/sections/types";
@@ -44,19 +43,22 @@ export const openImport = <Item extends StoredRecord>(
   };
 };
 
-/** Ends an import: the section as it is once the plan is confirmed. */
+/** Ends an import: the section once the plan is confirmed, and the file's new base. */
 export function* confirmImport<Item extends StoredRecord>(
   definition: SectionDefinition<Item>,
   plan: ImportPlan<Item>,
   decisions: Decisions,
   stamp: string,
-): Work<Revised<Item>> {
-  const revision = yield* toRevision(
+): Work<Revised<Item> & { noteBase: () => Work<Base> }> {
+  const { revision, recordsByLine } = yield* toRevision(
+    definition,
     plan,
     decisions,
-    definition,
     stamp,
-    createIdSource(stamp),
   );
-  return yield* applyRevision(plan.basis, revision, definition);
+  return {
+    ...(yield* applyRevision(plan.basis, revision, definition)),
+    noteBase: () =>
+      baseOfImport(definition, plan, decisions, recordsByLine, stamp),
+  };
 }

@@ -1,7 +1,9 @@
 import { database } from "@/common/services/database";
 import { findRecord } from "@/common/services/section/actions";
+import { undo } from "@/common/services/section/undo";
 import { dictionary, saveEntry } from "@/features/Dictionary/services/store";
 import { notes } from "@/features/Notes/services/store";
+import { undoOfLastImport } from "@/features/Transfer/services/importRecords";
 import { createImportSession } from "@/features/Transfer/services/importStore";
 import { useFeedback } from "@/utils/services/feedback";
 import { disk } from "../standIns/asyncStorage";
@@ -102,8 +104,8 @@ test("an import can be undone after a restart, sparing later words", async () =>
   await fill(dictionary, 1_000, entryAt);
   await saveEntry({ ...entryAt(0), key: "later" }, undefined);
   await relaunch(dictionary);
-  expect(await dictionary.undoLastImport()).toBe(true);
+  expect(await undo(undoOfLastImport(dictionary), "import")).toBe(true);
   await relaunch(dictionary);
   expect(keys()).toEqual(["later"]);
-  expect(await dictionary.undoLastImport()).toBe(false);
+  expect(await dictionary.canUndo("import")).toBe(false);
 });

@@ -23,7 +23,12 @@ const tourTransfer = async (app, look) => {
   await app.edit("apple", { Value: "a green #fruit" });
 
   await tourColumns(app, look);
-  await app.preview(text.replace("soup", "beer") + "cedar\ta tree\nstray\n");
+  await app.preview(
+    text
+      .replace("soup", "beer")
+      .replace("crisp", "sour")
+      .replace("photo", "Photo") + "cedar\ta tree\nstray\n",
+  );
   await app.choose("Keep mine for all");
   await look("preview with overwrites");
   await app.confirm();

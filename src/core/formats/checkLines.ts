@@ -17,7 +17,10 @@ export function* checkLines(
   const checked: CheckedLines = { lines: [], invalid: [] };
   yield* each(candidates, (candidate, index) => {
     const problem = shapeProblem(index) ?? check(candidate.cells);
-    if (!problem) return void checked.lines.push(candidate);
+    if (!problem) {
+      if (!definition.isEmpty?.(candidate.cells)) checked.lines.push(candidate);
+      return;
+    }
     const text = abridge(source(index), SHOWN_CHARACTERS);
     checked.invalid.push({ line: candidate.line, text, problem });
   });

@@ -1,71 +1,59 @@
-import type { Cells, Identity, SameRecordRule } from "@/core/sections/types";
 import { each, type Work } from "@/utils/functions/work";
 
-/** A line that names no stored record. */
-export const UNPAIRED = -1;
-/** A line that lost to a later one for the same record. */
-export const REPEATED = -2;
+/** Items, and what those that are the same have in common; "" if nothing. */
+export type Side<Item> = {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+};
 
-/** The indexes of the rows that share each identity, in order. */
-function* group(
-  rows: readonly Cells[],
-  identity: Identity,
-  isFree: (index: number) => boolean = () => true,
-): Work<Map<string, number[]>> {
-  const groups = new Map<string, number[]>();
-  yield* each(rows, (cells, index) => {
-    const key = isFree(index) ? identity(cells) : "";
+/** The items that share each key, in order. */
+export function* groupBy<Item>({
+  items,
+  keyOf,
+}: Side<Item>): Work<Map<string, Item[]>> {
+  const groups = new Map<string, Item[]>();
+  yield* each(items, (item) => {
+    const key = keyOf(item);
     if (key === "") return;
     const members = groups.get(key);
-    if (members) members.push(index);
-    else groups.set(key, [index]);
+    if (members) members.push(item);
+    else groups.set(key, [item]);
   });
   return groups;
 }
 
-/** For each line: the index of its stored record, `UNPAIRED` or `REPEATED`. */
-export function* pairLines(
-  lines: readonly Cells[],
-  stored: readonly Cells[],
-  { exact, likely = [], repeated }: SameRecordRule,
-): Work<Int32Array> {
-  const partners = new Int32Array(lines.length).fill(UNPAIRED);
-  const isTaken = new Uint8Array(stored.length);
-
-  if (repeated) {
-    const named = yield* group(lines, repeated);
-    const twins = yield* group(
-      named.size < lines.length ? stored : [],
-      repeated,
-    );
-    named.forEach((members, key) => {
-      if (members.length === 1) return;
-      // Two stored records may be alike; then two lines are no repetition.
-      const losers = members.slice(0, -(twins.get(key)?.length ?? 1));
-      losers.forEach((index) => (partners[index] = REPEATED));
-    });
-  }
-
-  for (const identity of [...exact, ...likely]) {
-    const records = yield* group(stored, identity, (at) => !isTaken[at]);
-    if (records.size === 0) continue;
-    const isOpen = (at: number) => partners[at] === UNPAIRED;
-    const rivals = likely.includes(identity)
-      ? yield* group(lines, identity, isOpen)
-      : undefined;
-    // Reversed, so that `pop` hands them out in list order.
-    records.forEach((members) => members.length > 1 && members.reverse());
-    yield* each(lines, (cells, index) => {
-      if (!isOpen(index)) return;
-      const key = identity(cells);
-      const members = records.get(key);
-      const isUnclear =
-        rivals && (members?.length !== 1 || rivals.get(key)?.length !== 1);
-      const partner = isUnclear ? undefined : members?.pop();
-      if (partner === undefined) return;
-      partners[index] = partner;
-      isTaken[partner] = 1;
-    });
-  }
-  return partners;
+/**
+ * Pairs off items with equal keys, one to one and in order, and gives those that
+ * are left. With `isOnlyUnique`, a key pairs only where each side has it once.
+ */
+export function* pairOff<Left, Right>(
+  left: Side<Left>,
+  right: Side<Right>,
+  onPair: (left: Left, right: Right) => void,
+  isOnlyUnique = false,
+): Work<[readonly Left[], readonly Right[]]> {
+  if (left.items.length === 0 || right.items.length === 0)
+    return [left.items, right.items];
+  // Reversed, so that `pop` hands them out in order.
+  const partners = yield* groupBy({
+    ...right,
+    items: right.items.slice().reverse(),
+  });
+  const rivals = isOnlyUnique ? yield* groupBy(left) : undefined;
+  const unpaired: Left[] = [];
+  const taken: Right[] = [];
+  yield* each(left.items, (item) => {
+    const key = left.keyOf(item);
+    const members = partners.get(key);
+    const isUnclear =
+      rivals && (members?.length !== 1 || rivals.get(key)?.length !== 1);
+    const partner = isUnclear ? undefined : members?.pop();
+    if (partner === undefined) return void unpaired.push(item);
+    taken.push(partner);
+    onPair(item, partner);
+  });
+  if (taken.length === right.items.length) return [unpaired, []];
+  const isTaken = new Set<Right>();
+  yield* each(taken, (item) => isTaken.add(item));
+  return [unpaired, right.items.filter((item) => !isTaken.has(item))];
 }

@@ -1,145 +1,185 @@
+import range from "lodash/range";
+import type { CheckedFile } from "@/core/formats/types";
+import { type BaseLine, isAsInBase, STANDING } from "@/core/merge/base";
+import { toFileLines } from "@/core/merge/fileLines";
+import { findBase, marksOf } from "@/core/merge/findBase";
+import { pairWithBase } from "@/core/merge/pairWithBase";
+import { pairWithRecords } from "@/core/merge/pairWithRecords";
+import { settleRepeatedKeys, withoutFurtherCopies } from "@/core/merge/repeats";
+import { againstOwner, type FileHistory, rowsOf } from "@/core/merge/rows";
+import { editedColumns } from "@/core/merge/threeWay";
 import type {
-  CheckedFile,
-  ExportMark,
-  InvalidLine,
-  Line,
-} from "@/core/formats/types";
-import { pairLines, REPEATED, UNPAIRED } from "@/core/merge/pairing";
+  Comparison,
+  FileLine,
+  ImportPlan,
+  PlanContext,
+  PlanRow,
+  RowKind,
+} from "@/core/merge/types";
 import { createCategorySpeller } from "@/core/records/categories";
-import { lastChange } from "@/core/records/record";
+import { categoriesOf } from "@/core/records/categoriesOf";
 import type { StoredRecord } from "@/core/records/types";
-import type { Cells, SectionDefinition } from "@/core/sections/types";
-import { each, mapEach, type Work } from "@/utils/functions/work";
+import type { SectionDefinition } from "@/core/sections/types";
+import { each, type Work } from "@/utils/functions/work";
 
-export type PlannedLine = { line: number; cells: Cells };
-
-export type Overwrite<Item> = PlannedLine & {
-  record: Item;
-  before: Cells;
-  /** False where the key is only counted because the file repeats it. */
-  isChange: boolean;
-  /** Why the user has to decide, where the file should not simply win. */
-  conflict: "changedSinceExport" | "notOurExport" | undefined;
-};
-
-/** What an import would do, for the preview. */
-export type ImportPlan<Item> = {
-  /** The records that it was made against. */
-  basis: readonly Item[];
-  added: PlannedLine[];
-  overwrites: Overwrite<Item>[];
-  unchanged: number;
-  repeated: PlannedLine[];
-  invalid: InvalidLine[];
-  newCategories: string[];
-  /** Records that this device exported and the file no longer holds. */
-  missing: Item[];
-};
-
-/** What the app remembers of an export, to know the file when it comes back. */
-export type PastExport = ExportMark & {
-  category?: string;
-  offersNoRemoval?: boolean;
-};
-
-export type PlanContext<Item> = {
-  records: readonly Item[];
-  pastExports?: readonly PastExport[];
-  /** Takes every line of the file, in place of the file's own categories. */
-  targetCategory?: string;
-};
-
-const areEqual = (a: Cells, b: Cells) => a.every((cell, at) => cell === b[at]);
-
-/** Returns a function that puts cells under a category, spelled as stored. */
-const createFiler = (
-  column: number | undefined,
-  existing: ReadonlySet<string>,
-) => {
-  const spell = createCategorySpeller([...existing].map((name) => ({ name })));
-  return (cells: Cells, target?: string): Cells => {
-    if (column === undefined) return cells;
-    const category = spell(target ?? (cells[column] as string));
-    if (category === cells[column]) return cells;
-    return cells.map((cell, at) => (at === column ? category : cell));
-  };
-};
-
-/** Compares checked lines with the stored records. It changes nothing. */
-export function* planImport<Item extends StoredRecord>(
-  { lines, invalid, exports }: CheckedFile,
+function* compare<Item extends StoredRecord>(
+  file: CheckedFile,
   definition: SectionDefinition<Item>,
-  { records, pastExports = [], targetCategory }: PlanContext<Item>,
-): Work<ImportPlan<Item>> {
-  const { categoryColumn, sameRecord } = definition;
-  const categoryOf = (cells: Cells) =>
-    categoryColumn === undefined ? "" : (cells[categoryColumn] as string);
-  const stored = yield* mapEach(records, definition.toCells);
-  const categories = new Set(stored.map(categoryOf));
-  const file = createFiler(categoryColumn, categories);
-  const fileAll = mapEach(lines, ({ cells }) => file(cells, targetCategory));
-  const incoming = yield* fileAll;
-  const partners = yield* pairLines(incoming, stored, sameRecord);
-
-  // Of exports pasted together, the oldest decides what counts as newer here.
-  const [exportedAt] = exports.flatMap((one) => one.exportedAt ?? []).sort();
-  const ownExport = pastExports.find((past) => past.exportedAt === exportedAt);
-  const conflictOver = (record: Item): Overwrite<Item>["conflict"] => {
-    if (definition.canKeepBoth && !ownExport) return "notOurExport";
-    const isNewer = exportedAt !== undefined && lastChange(record) > exportedAt;
-    return isNewer ? "changedSinceExport" : undefined;
+  context: PlanContext<Item>,
+): Work<Comparison<Item>> {
+  const { columns, categoryColumn, uniqueKeyOf } = definition;
+  const byId = new Map<string, Item>();
+  const byKey = new Map<string, Item>();
+  yield* each(context.records, (record) => {
+    byId.set(record.id, record);
+    if (uniqueKeyOf) byKey.set(uniqueKeyOf(record), record);
+  });
+  return {
+    ...context,
+    definition,
+    file,
+    byId,
+    byKey,
+    givenColumns: range(columns.length).filter(
+      (at) => !file.absentColumns?.includes(at),
+    ),
+    presets: columns.map(
+      ({ preset = "" }, at) =>
+        (at === categoryColumn && context.defaultCategory) || preset,
+    ),
+    spellCategory: createCategorySpeller(categoriesOf(context.records)),
   };
+}
 
-  const plan: ImportPlan<Item> = {
-    basis: records,
+function* findRows<Item extends StoredRecord>(
+  comparison: Comparison<Item>,
+  history: FileHistory,
+  lines: readonly FileLine<Item>[],
+): Work<Record<RowKind, PlanRow<Item>[]>> {
+  const rows: Record<RowKind, PlanRow<Item>[]> = {
+    conflicts: [],
+    renamed: [],
+    changed: [],
     added: [],
-    overwrites: [],
-    unchanged: 0,
-    repeated: [],
-    invalid,
-    newCategories: [],
+    kept: [],
     missing: [],
   };
-  const repeatedKeys = new Set<string | undefined>();
-  const isInFile = new Uint8Array(records.length);
-  yield* each(incoming, (given, index) => {
-    const { line } = lines[index] as Line;
-    const partner = partners[index] as number;
-    if (partner === REPEATED) {
-      if (definition.uniqueKeyOf) repeatedKeys.add(given[0]);
-      return void plan.repeated.push({ line, cells: given });
-    }
-    const before = partner === UNPAIRED ? undefined : stored[partner];
-    const cells = file(definition.complete(given, before));
-    const category = categoryOf(cells);
-    if (category !== "" && !categories.has(category)) {
-      categories.add(category);
-      plan.newCategories.push(category);
-    }
-    if (!before) return void plan.added.push({ line, cells });
-    isInFile[partner] = 1;
-    const isChange = !areEqual(cells, before);
-    if (!isChange && !repeatedKeys.has(given[0])) return void plan.unchanged++;
-    const record = records[partner] as Item;
-    const conflict = isChange ? conflictOver(record) : undefined;
-    plan.overwrites.push({ line, cells, record, before, isChange, conflict });
-  });
+  const column = comparison.definition.entryColumns?.key;
+  /** Keys that a rename in this file takes. */
+  const taken = new Map<string, Item>();
+  const place = (row: PlanRow<Item>) => {
+    const key = column === undefined ? undefined : row.cells[column];
+    if (key === undefined || key === row.before?.[column as number])
+      return void rows[row.kind].push(row);
+    const owner = comparison.byKey.get(key) ?? taken.get(key);
+    const placed =
+      owner && owner !== row.record
+        ? againstOwner(comparison, row, owner)
+        : row;
+    if (row.record && row.kind !== "kept") taken.set(key, row.record);
+    rows[placed.kind].push(placed);
+  };
+  yield* each(lines, (line) =>
+    rowsOf(comparison, history, line).forEach(place),
+  );
+  return rows;
+}
 
-  // An invalid line may be a record that the user meant to keep.
-  if (
-    ownExport &&
-    !ownExport.offersNoRemoval &&
-    exports.length === 1 &&
-    invalid.length === 0
-  ) {
-    const wasExported = (record: Item, at: number) =>
-      lastChange(record) <= ownExport.exportedAt &&
-      (ownExport.scope === "all" ||
-        (ownExport.scope === "category" &&
-          categoryOf(stored[at] as Cells) === ownExport.category));
-    plan.missing = records.filter(
-      (record, at) => !isInFile[at] && wasExported(record, at),
+/** Records whose line is gone, unless the app has changed them. */
+function* findMissing<Item extends StoredRecord>(
+  { definition, byId }: Comparison<Item>,
+  lines: readonly FileLine<Item>[],
+  vanished: readonly BaseLine[],
+): Work<PlanRow<Item>[]> {
+  const missing: PlanRow<Item>[] = [];
+  const seen = new Set<Item | undefined>();
+  yield* each(vanished.length > 0 ? lines : [], ({ record }) =>
+    seen.add(record),
+  );
+  yield* each(vanished, (line) => {
+    const record = byId.get(line.id);
+    if (!record || seen.has(record)) return;
+    seen.add(record);
+    const cells = definition.toCells(record);
+    // It may have been imported into another category than its line named.
+    const ignored =
+      line.standing === STANDING.same ? undefined : definition.categoryColumn;
+    if (
+      cells.every(
+        (cell, at) =>
+          at === ignored || isAsInBase(definition, line, record, cell, at),
+      )
+    ) {
+      missing.push({ kind: "missing", record, cells });
+    }
+  });
+  return missing;
+}
+
+function* findNewCategories<Item extends StoredRecord>(
+  { definition: { categoryColumn }, records }: Comparison<Item>,
+  rows: readonly PlanRow<Item>[],
+): Work<string[]> {
+  if (categoryColumn === undefined) return [];
+  const names = new Set<string>();
+  yield* each(rows, ({ cells }) => names.add(cells[categoryColumn] as string));
+  categoriesOf(records).forEach(({ name }) => names.delete(name));
+  return [...names];
+}
+
+/** The oldest of a file's marks. One in the future shows a clock that was set back. */
+const exportTimeOf = (file: CheckedFile, now: string | undefined) => {
+  const [oldest] = marksOf(file).sort();
+  return oldest && now && oldest > now ? "" : oldest;
+};
+
+/** Compares a file with its base and the stored records. It changes nothing. */
+export function* planImport<Item extends StoredRecord>(
+  file: CheckedFile,
+  definition: SectionDefinition<Item>,
+  context: PlanContext<Item>,
+): Work<ImportPlan<Item>> {
+  const comparison = yield* compare(file, definition, context);
+  const all = yield* toFileLines(comparison);
+  const base = yield* findBase(comparison, all, context.bases ?? []);
+  const vanished = base ? yield* pairWithBase(comparison, all, base.lines) : [];
+  const { winners, ...repeats } = yield* settleRepeatedKeys(comparison, all);
+  yield* pairWithRecords(comparison, repeats.lines, !!base?.isSameFile);
+  const lines = yield* withoutFurtherCopies(comparison, repeats.lines);
+
+  const isUntouched =
+    vanished.length === 0 &&
+    base?.skipped === all.length - lines.length + file.invalid.length &&
+    lines.every(
+      (line) =>
+        line.base && editedColumns(comparison, line, line.base).length === 0,
     );
-  }
-  return plan;
+  const history = {
+    hasBase: !!base,
+    isSameFile: !!base?.isSameFile,
+    isUntouched,
+    exportedAt: exportTimeOf(file, context.now),
+  };
+  const rows = yield* findRows(comparison, history, lines);
+  const changes = rows.conflicts.concat(rows.renamed, rows.changed);
+  const missing = yield* findMissing(comparison, lines, vanished);
+  const invalid = file.invalid.concat(repeats.invalid);
+  changes.forEach(({ source }) => source && winners.delete(source));
+  return {
+    ...repeats,
+    ...rows,
+    basis: context.records,
+    file,
+    lines,
+    invalid,
+    restated: [...winners].filter(({ record }) => record).length,
+    copies: repeats.lines.length - lines.length,
+    missing: invalid.length === 0 ? missing : [],
+    withheldRemovals: invalid.length === 0 ? 0 : missing.length,
+    newCategories: yield* findNewCategories(
+      comparison,
+      rows.added.concat(changes),
+    ),
+    outdatedBases: base?.outdated ?? [],
+  };
 }

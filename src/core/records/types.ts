@@ -4,8 +4,10 @@ export type StoredRecord = {
   id: string;
   createdAt: string;
   updatedAt: string;
-  /** When a note's category was last renamed, which does not reorder it. */
+  /** When its category last changed. */
   refiledAt?: string;
+  /** When its other fields last changed, if `updatedAt` has moved on since. */
+  textEditedAt?: string;
 };
 
 /** A record's own fields, without its id and times. */
@@ -37,10 +39,11 @@ export type Revision<Item> = {
   removed?: readonly Item[];
 };
 
-/** What is needed to take a revision back. */
-export type UndoRecord<Item> = {
-  /** The time that the revision gave every record it added or updated. */
+/** A revision that was applied, from which it can be taken back. */
+export type Change<Item> = Required<Revision<Item>> & {
   stamp: string;
+  /** The records that `updated` took the place of. */
   replaced: readonly Item[];
-  removed: readonly Item[];
 };
+
+export type UndoRecord<Item> = Change<Item>;

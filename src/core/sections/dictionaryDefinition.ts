@@ -31,20 +31,19 @@ export const dictionaryDefinition: SectionDefinition<DictEntry> = {
     aliases: COLUMN_NAMES[name],
     isText: true,
     isRequired: name !== "category",
+    isTelling: name !== "category",
+    preset: name === "category" ? DEFAULT_CATEGORY : "",
   })),
   categoryColumn: 2,
   checkCategory: entryChecks.category,
-  sameRecord: { exact: [keyCell], repeated: keyCell },
+  nameColumn: 0,
+  entryColumns: { key: 0, value: 1 },
+  sameRecord: { certain: [[0]] },
   toCells: (entry) => [entry.key, entry.value, entry.category],
   createCheck: () => (cells) =>
     entryChecks.key(keyCell(cells)) ??
     entryChecks.value(cells[1] ?? "") ??
     entryChecks.category(cells[2] ?? ""),
-  complete: (cells, existing) => [
-    keyCell(cells),
-    cells[1] || (existing?.[1] ?? ""),
-    cells[2] || (existing?.[2] ?? DEFAULT_CATEGORY),
-  ],
   toFields: (cells) => ({
     key: keyCell(cells),
     value: cells[1] ?? "",

@@ -7,10 +7,8 @@ import {
   memoryChecks,
   memorySchema,
 } from "@/core/sections/memory";
-import type { Cells, SectionDefinition } from "@/core/sections/types";
+import type { SectionDefinition } from "@/core/sections/types";
 import { compareCodeUnits } from "@/utils/functions/text";
-
-const dateAndText = (cells: Cells) => cells.join(FIELD_END);
 
 export const memoriesDefinition: SectionDefinition<Memory> = {
   name: "memories",
@@ -36,10 +34,12 @@ export const memoriesDefinition: SectionDefinition<Memory> = {
       field: "text",
       aliases: ["memory", "event", "description", "note", "texto", "recuerdo"],
       isText: true,
+      isTelling: true,
       isRequired: true,
     },
   ],
-  sameRecord: { exact: [dateAndText], repeated: dateAndText },
+  nameColumn: 0,
+  sameRecord: { certain: [[0, 1]] },
   toCells: ({ date, text }) => [date, text],
   createCheck: (lines) => {
     const readDate = createDateReader(lines.map(({ cells }) => cells[0] ?? ""));
@@ -50,7 +50,6 @@ export const memoriesDefinition: SectionDefinition<Memory> = {
       return memoryChecks.text(cells[1] ?? "");
     };
   },
-  complete: (cells) => cells,
   toFields: ([date = "", text = ""], { current }) => ({
     date,
     text,

@@ -9,9 +9,6 @@ import type { SectionDefinition } from "@/core/sections/types";
 import { DEFAULT_CATEGORY } from "@/utils/constants/limits";
 import { compareCodeUnits } from "@/utils/functions/text";
 
-const join = (category: string, ...rest: string[]) =>
-  [category || DEFAULT_CATEGORY, ...rest].join(FIELD_END);
-
 export const notesDefinition: SectionDefinition<Note> = {
   name: "notes",
   schema: noteSchema,
@@ -26,6 +23,7 @@ export const notesDefinition: SectionDefinition<Note> = {
       name: "category",
       field: "category",
       aliases: ["folder", "notebook", "deck", "categoria", "carpeta"],
+      preset: DEFAULT_CATEGORY,
       isText: true,
       isRequired: false,
     },
@@ -33,6 +31,7 @@ export const notesDefinition: SectionDefinition<Note> = {
       name: "title",
       field: "title",
       aliases: ["subject", "name", "titulo"],
+      isTelling: true,
       isText: true,
       isRequired: false,
     },
@@ -43,20 +42,16 @@ export const notesDefinition: SectionDefinition<Note> = {
       isText: true,
       isRequired: true,
       isUntrimmed: true,
+      isTelling: true,
+      isMergedByLine: true,
     },
   ],
   categoryColumn: 0,
   checkCategory: noteChecks.category,
-  sameRecord: {
-    exact: [
-      ([category = "", title = "", body = ""]) => join(category, title, body),
-    ],
-    likely: [
-      ([category = "", title = ""]) => title && join(category, title),
-      ([, , body = ""]) => body,
-    ],
-  },
-  canKeepBoth: true,
+  nameColumn: 1,
+  sameRecord: { certain: [[0, 1, 2]], likely: [[0, 1], [2]] },
+  hasTwins: true,
+  isEmpty: (cells) => !cells[1] && !cells[2]?.trim(),
   toCells: ({ category, title, body }) => [category, title, body],
   createCheck:
     () =>
@@ -64,11 +59,6 @@ export const notesDefinition: SectionDefinition<Note> = {
       noteChecks.category(category) ??
       noteChecks.title(title) ??
       noteChecks.body(body),
-  complete: ([category, title = "", body = ""], existing) => [
-    category || (existing?.[0] ?? DEFAULT_CATEGORY),
-    title,
-    body,
-  ],
   toFields: ([category = DEFAULT_CATEGORY, title = "", body = ""]) => ({
     category,
     title,

@@ -9,7 +9,7 @@ import {
   todoSchema,
   withDerivedFields,
 } from "@/core/sections/todo";
-import type { Cells, SectionDefinition } from "@/core/sections/types";
+import type { SectionDefinition } from "@/core/sections/types";
 import {
   atLocalTime,
   compareInstants,
@@ -38,8 +38,6 @@ const readStatus = (cell: string): string | undefined => {
 const toInstant = (local: string) =>
   atLocalTime(local.slice(0, 10), local.slice(11)).toISOString();
 
-const dueAndTitle = (cells: Cells) => cells[0] + FIELD_END + cells[1];
-
 export const todosDefinition: SectionDefinition<Todo> = {
   name: "todos",
   schema: todoSchema,
@@ -64,12 +62,14 @@ export const todosDefinition: SectionDefinition<Todo> = {
       field: "title",
       aliases: ["task", "todo", "to-do", "text", "titulo", "tarea"],
       isText: true,
+      isTelling: true,
       isRequired: true,
     },
     {
       name: "offset",
       field: "reminder",
       aliases: ["reminder", "recordatorio"],
+      preset: "none",
       isText: false,
       isRequired: false,
     },
@@ -77,20 +77,35 @@ export const todosDefinition: SectionDefinition<Todo> = {
       name: "done",
       field: "done",
       aliases: ["status", "completed", "hecho", "estado"],
+      preset: "open",
       isText: false,
       isRequired: false,
     },
+    {
+      name: "notes",
+      field: "notes",
+      aliases: ["note", "description", "details", "notas"],
+      isText: true,
+      isTelling: true,
+      isRequired: false,
+    },
   ],
+  nameColumn: 1,
+  // Of two to-dos with one time and title, each finds its own line first.
   sameRecord: {
-    // Of two to-dos with one time and title, each finds its own line first.
-    exact: [(cells) => cells.join(FIELD_END), dueAndTitle],
-    repeated: dueAndTitle,
+    certain: [
+      [0, 1, 2, 3, 4],
+      [0, 1, 4],
+      [0, 1],
+    ],
   },
-  toCells: ({ due, title, reminderOffsetMin, status }) => [
+  zoned: { column: 0, instantOf: ({ due }) => due },
+  toCells: ({ due, title, reminderOffsetMin, status, notes }) => [
     localDayAndTime(due),
     title,
     String(reminderOffsetMin ?? "none"),
     status,
+    notes,
   ],
   createCheck: (lines) => {
     const readDate = createDateReader(lines.map(({ cells }) => cells[0] ?? ""));
@@ -121,21 +136,18 @@ export const todosDefinition: SectionDefinition<Todo> = {
         offset,
         status,
       );
-      return todoChecks.title(title);
+      return todoChecks.title(title) ?? todoChecks.notes(cells[4] ?? "");
     };
   },
-  complete: ([due = "", title = "", offset, status], existing) => [
-    due,
-    title,
-    offset || (existing?.[2] ?? "none"),
-    status || (existing?.[3] ?? "open"),
-  ],
-  toFields: ([due = "", title = "", offset, status], target) =>
+  toFields: ([due = "", title = "", offset, status, notes = ""], target) =>
     withDerivedFields(target, {
       title,
-      notes: target.current?.notes ?? "",
+      notes,
       // A stored time says which of two equal hours it is when clocks go back.
-      due: target.current?.due ?? toInstant(due),
+      due:
+        target.current && localDayAndTime(target.current.due) === due
+          ? target.current.due
+          : toInstant(due),
       reminderOffsetMin:
         offset === "none" ? null : (Number(offset) as ReminderOffset),
       status: status === "done" ? "done" : "open",

@@ -18,18 +18,20 @@ export type Column = {
   /** Whether a header row or a column choice has to name it. */
   isRequired: boolean;
   isUntrimmed?: boolean;
+  /** What an empty cell gives a new record. */
+  preset?: string;
+  /** Whether text that agrees in it is a sign of the same record. */
+  isTelling?: boolean;
+  /** Whether edits to different lines of it are both kept. */
+  isMergedByLine?: boolean;
 };
 
-/** Tells which record a line stands for; "" stands for none. */
-export type Identity = (cells: Cells) => string;
-
+/** Sets of columns in which a line and a record agree if they are the same. */
 export type SameRecordRule = {
-  /** Lines and records that share one of these pair off one to one. */
-  exact: readonly Identity[];
-  /** Tried next, and only where just one line and one record share it. */
-  likely?: readonly Identity[];
-  /** Where given, lines that share it are one record and the last wins. */
-  repeated?: Identity;
+  /** The widest first. Those that agree pair off one to one. */
+  certain: readonly (readonly number[])[];
+  /** Tried next, where the last column holds text and just one of each agree. */
+  likely?: readonly (readonly number[])[];
 };
 
 /** The record that a line is about to become. */
@@ -45,8 +47,16 @@ export type SectionDefinition<Item extends StoredRecord> = RecordRules<Item> & {
   sameRecord: SameRecordRule;
   /** The kinds of file that it is exported as, the default first. */
   fileKinds: readonly FileKindName[];
-  /** Whether a stranger's match may be a different record, so both can stay. */
-  canKeepBoth?: boolean;
+  /** The column by which a preview names a record. */
+  nameColumn: number;
+  /** Where `uniqueKeyOf` is given: the column of the key, and of its meanings. */
+  entryColumns?: { key: number; value: number };
+  /** Whether equal lines of any file are two records, not one written twice. */
+  hasTwins?: boolean;
+  /** A line that holds no record, and is skipped. */
+  isEmpty?: (cells: Cells) => boolean;
+  /** A cell that is on the device's clock, and the instant for which it stands. */
+  zoned?: { column: number; instantOf: (record: Item) => string };
   toCells: (record: Item) => string[];
   /**
    * Returns a check for one line, which may rewrite cells into the form that
@@ -57,12 +67,15 @@ export type SectionDefinition<Item extends StoredRecord> = RecordRules<Item> & {
   ) => (cells: string[]) => Problem | undefined;
   /** The fields that a checked line gives a new or an existing record. */
   toFields: (cells: Cells, target: Target<Item>) => Fields<Item>;
-  /** Fills a line's empty cells from the record it names, or with defaults. */
-  complete: (cells: Cells, existing?: Cells) => Cells;
 };
 
 /** What reading a file needs to know of a section. */
 export type SectionColumns = Pick<
   SectionDefinition<StoredRecord>,
-  "name" | "columns" | "categoryColumn" | "fileKinds" | "createCheck"
+  | "name"
+  | "columns"
+  | "categoryColumn"
+  | "fileKinds"
+  | "createCheck"
+  | "isEmpty"
 >;

@@ -47,6 +47,16 @@ export function* mapEach<Item, Result>(
   return results;
 }
 
+/** `filter`, in steps. */
+export function* filterEach<Item>(
+  items: readonly Item[],
+  isKept: (item: Item) => boolean,
+): Work<Item[]> {
+  const kept: Item[] = [];
+  yield* each(items, (item) => isKept(item) && kept.push(item));
+  return kept;
+}
+
 /**
  * Turns the reports of a job's loops into one bar that only grows: each loop
  * fills half of what is left of it.

@@ -7,6 +7,7 @@ import { importing } from "@/utils/translates/topics/importing";
 import { notes } from "@/utils/translates/topics/notes";
 import { reminders } from "@/utils/translates/topics/reminders";
 import { tables } from "@/utils/translates/topics/tables";
+import { undoing } from "@/utils/translates/topics/undoing";
 
 const TOPICS = [
   backup,
@@ -17,6 +18,7 @@ const TOPICS = [
   notes,
   reminders,
   tables,
+  undoing,
 ];
 
 type AllOf<Union> = (

@@ -1,5 +1,6 @@
 import fc from "fast-check";
-import { planUndo } from "@/core/records/revise";
+import { planUndo, toUndoLines } from "@/core/merge/undo";
+import { lookAlikeKey } from "@/core/sections/lookAlike";
 import { Refusal } from "@/utils/functions/problem";
 import { cleanAndTrim, cleanText } from "@/utils/functions/text";
 import { finish } from "@/utils/functions/work";
@@ -39,10 +40,12 @@ const colliding = (other) => fc.oneof(fc.constantFrom("", "Shopping"), other);
 const ROWS = {
   dictionary: fc.uniqueArray(
     fc.tuple(colliding(trimmed).filter(Boolean), trimmed, category),
-    { selector: ([key]) => key },
+    { selector: ([key]) => lookAlikeKey(key) },
   ),
   notes: fc.array(
-    fc.tuple(category, colliding(trimmed), colliding(textOf(8).map(cleanText))),
+    fc
+      .tuple(category, colliding(trimmed), colliding(textOf(8).map(cleanText)))
+      .filter(([, title, body]) => !!(title + body).trim()),
   ),
 };
 
@@ -66,7 +69,7 @@ describe.each(Object.entries(ROWS))("any valid %s", (section, anyRows) => {
       const { text } = exportOf(definition, theirs);
       const first = importFile(definition, text, { onto: mine });
       const second = importFile(definition, text, { onto: first.records });
-      expect(second.plan.unchanged).toBe(theirs.length);
+      expect(second.counts.unchanged).toBe(theirs.length);
       expect(second.records).toEqual(first.records);
     });
     fc.assert(property, RUNS);
@@ -82,13 +85,13 @@ describe.each(Object.entries(ROWS))("any valid %s", (section, anyRows) => {
       anyRecords,
       anyDecisions,
       (mine, edited, decisions) => {
-        const { text, made } = exportOf(definition, edited);
-        const { records, undoRecord } = importFile(definition, text, {
+        const { text } = exportOf(definition, edited);
+        const { records, change } = importFile(definition, text, {
           onto: mine,
-          pastExports: [made],
           decisions,
         });
-        const undo = finish(planUndo(records, undoRecord, definition));
+        const lines = finish(toUndoLines(definition, change));
+        const undo = finish(planUndo(definition, records, lines, change.stamp));
         expect(apply(definition, records, undo).records).toEqual(mine);
       },
     );

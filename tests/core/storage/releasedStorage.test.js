@@ -1,5 +1,7 @@
+import { undo } from "@/common/services/section/undo";
 import { readSettings, useSettings } from "@/common/services/settings";
 import { SECTIONS } from "@/features/Backup/services/sections";
+import { undoOfLastImport } from "@/features/Transfer/services/importRecords";
 import backup from "../../fixtures/version-1/backup.json";
 import dump from "../../fixtures/version-1/storage.json";
 import { disk } from "../../standIns/asyncStorage";
@@ -20,9 +22,9 @@ test("version 1 storage opens whole, with its history and settings", async () =>
   expect(dictionary.useStore.getState().records).toHaveLength(
     backup.dictionary.length + 8,
   );
-  expect((await dictionary.readHistory()).pastExports).toHaveLength(1);
+  expect(await dictionary.readBases()).toEqual([]);
 
-  await dictionary.undoLastImport();
+  await undo(undoOfLastImport(dictionary), "import");
   for (const [name, section] of Object.entries(SECTIONS)) {
     const { records } = section.useStore.getState();
     expect(new Set(records)).toEqual(new Set(backup[name]));

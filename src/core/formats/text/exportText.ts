@@ -24,9 +24,12 @@ export function* toExportText<Item extends StoredRecord>(
 ): Work<string> {
   const writeCell = (cell: string, at: number) =>
     columns[at]?.isText ? toTextCell(cell) : cell;
-  const lines = yield* mapEach(records, (record) =>
-    toCells(record).map(writeCell).join("\t"),
-  );
+  const isLastOptional = !columns[columns.length - 1]?.isRequired;
+  const lines = yield* mapEach(records, (record) => {
+    const cells = toCells(record).map(writeCell);
+    if (isLastOptional && cells[cells.length - 1] === "") cells.pop();
+    return cells.join("\t");
+  });
   return [
     `${BYTE_ORDER_MARK}#!pk-${section}\tversion=${FILE_VERSION}\texported=${exportedAt}\tscope=${scope}`,
     `#!${columns.map(({ name }) => name).join("\t")}`,

@@ -27,7 +27,7 @@ const looksLikeNumberOrDate = (text: string): boolean =>
     );
 
 /** Whether a spreadsheet would run or retype a cell, or it reads as a header. */
-const needsGuard = (cell: string): boolean => {
+export const needsGuard = (cell: string): boolean => {
   if (!MAY_NEED_GUARD.test(cell) || SHORT_INTEGER.test(cell)) return false;
   const text = cell.replace(/^['\s]+/, "").trimEnd();
   return (

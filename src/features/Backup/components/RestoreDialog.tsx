@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ActivityIndicator, Text } from "react-native-paper";
@@ -7,6 +7,7 @@ import { DialogBox } from "@/common/components/DialogBox";
 import { Field } from "@/common/components/Field";
 import { Pills } from "@/common/components/Pills";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import { ReplacedList } from "@/features/Backup/components/ReplacedList";
 import { mergeBackup } from "@/features/Backup/services/merge";
 import {
   replaceWithBackup,
@@ -19,6 +20,25 @@ type RestoreDialogProps = { offer: RestoreOffer; onClose: () => void };
 
 const WORD = "REPLACE";
 
+type WordFieldProps = { onMatch: (isMatch: boolean) => void };
+
+/** Holds its own text: state from outside the dialog's portal would move the cursor. */
+const WordField = ({ onMatch }: WordFieldProps) => {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState("");
+  useEffect(() => onMatch(typed.trim() === WORD), [typed, onMatch]);
+  return (
+    <Field
+      autoFocus
+      label={t("restore.typeWord", { word: WORD })}
+      autoCapitalize="characters"
+      autoCorrect={false}
+      value={typed}
+      onChangeText={setTyped}
+    />
+  );
+};
+
 /** Shows what a backup holds, and merges it or replaces everything with it. */
 export const RestoreDialog = ({
   offer: { backup, merge },
@@ -27,7 +47,7 @@ export const RestoreDialog = ({
   const { t } = useTranslation();
   const base = useBaseStyles();
   const [mode, setMode] = useState<"merge" | "replace">("merge");
-  const [typed, setTyped] = useState("");
+  const [isWordTyped, setIsWordTyped] = useState(false);
   const [isBusy, setIsBusy] = useState(false);
   const isMerge = mode === "merge";
   const handleClose = () => !isBusy && onClose();
@@ -50,7 +70,7 @@ export const RestoreDialog = ({
           <ActionButton
             mode="contained"
             label={t("action.confirm")}
-            isDisabled={isBusy || (!isMerge && typed.trim() !== WORD)}
+            isDisabled={isBusy || (!isMerge && !isWordTyped)}
             onPress={handleConfirm}
           />
         </>
@@ -76,17 +96,17 @@ export const RestoreDialog = ({
         onChoose={setMode}
       />
       <Text style={isMerge ? base.muted : base.error}>
-        {isMerge ? t("restore.mergeDetail", merge) : t("restore.replaceDetail")}
+        {isMerge
+          ? t("restore.mergeDetail", {
+              added: merge.added,
+              replaced: merge.replaced.length,
+            })
+          : t("restore.replaceDetail")}
       </Text>
-      {!isMerge && (
-        <Field
-          autoFocus
-          label={t("restore.typeWord", { word: WORD })}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          value={typed}
-          onChangeText={setTyped}
-        />
+      {isMerge ? (
+        <ReplacedList replaced={merge.replaced} />
+      ) : (
+        <WordField onMatch={setIsWordTyped} />
       )}
       {isBusy && <ActivityIndicator aria-label={t("import.saving")} />}
     </DialogBox>

@@ -24,14 +24,21 @@ export const ImportSheet = <Item extends StoredRecord>({
   const { section, records } = list;
   // As they were on opening, or saving would draw the preview once more.
   const [categories] = useState(list.categories);
-  const [session] = useState(() => createImportSession(section));
-  const { reading, options, plan, decisions, activity, targetCategory } =
-    useStore(session.store);
+  const [session] = useState(() => createImportSession(section, list.category));
+  const {
+    reading,
+    options,
+    plan,
+    decisions,
+    activity,
+    targetCategory,
+    pasted,
+  } = useStore(session.store);
   const [isChoosingColumns, setIsChoosingColumns] = useState(false);
   useEffect(() => session.cancel, [session]);
   useEffect(() => session.refresh(), [session, records, activity]);
   const isDecided = useMemo(
-    () => !!plan?.overwrites.every((one) => verdictOn(one, decisions)),
+    () => !!plan?.conflicts.every((one) => verdictOn(one, decisions)),
     [plan, decisions],
   );
   const tabular = (isChoosingColumns || !plan) && reading?.tabular;
@@ -61,15 +68,26 @@ export const ImportSheet = <Item extends StoredRecord>({
         }
       }
       actions={
-        plan &&
-        !tabular && (
-          <ActionButton
-            mode="contained"
-            label={t("action.confirm")}
-            isDisabled={!!activity || !isDecided || !!categoryProblem}
-            onPress={async () => (await session.confirm()) && onClose()}
-          />
-        )
+        <>
+          {reading && pasted !== undefined && (
+            <ActionButton
+              label={t("import.editPasted")}
+              isDisabled={activity === "saving"}
+              onPress={() => {
+                setIsChoosingColumns(false);
+                session.editPasted();
+              }}
+            />
+          )}
+          {plan && !tabular && (
+            <ActionButton
+              mode="contained"
+              label={t("action.confirm")}
+              isDisabled={!!activity || !isDecided || !!categoryProblem}
+              onPress={async () => (await session.confirm()) && onClose()}
+            />
+          )}
+        </>
       }
     >
       {tabular ? (

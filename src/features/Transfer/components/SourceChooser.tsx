@@ -6,16 +6,20 @@ import { useStore } from "zustand";
 import { ActionButton } from "@/common/components/ActionButton";
 import { Field } from "@/common/components/Field";
 import type { Section } from "@/common/services/section/createSection";
+import { askAndUndo } from "@/common/services/section/undo";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
 import type { StoredRecord } from "@/core/records/types";
-import { undoLastImport } from "@/features/Transfer/services/importRecords";
+import { undoOfLastImport } from "@/features/Transfer/services/importRecords";
 import type { ImportSession } from "@/features/Transfer/services/importStore";
+import { logAs } from "@/utils/services/logger";
 
 type SourceChooserProps<Item extends StoredRecord> = {
   section: Section<Item>;
   session: ImportSession<Item>;
   onUndone: () => void;
 };
+
+const PASTE_LINES = 8;
 
 /** The first step of an import: a file, pasted text, or undoing the last one. */
 export const SourceChooser = <Item extends StoredRecord>({
@@ -25,15 +29,14 @@ export const SourceChooser = <Item extends StoredRecord>({
 }: SourceChooserProps<Item>) => {
   const { t } = useTranslation();
   const base = useBaseStyles();
-  const problem = useStore(session.store, (state) => state.problem);
-  const [pasted, setPasted] = useState<string>();
+  const { problem, pasted } = useStore(session.store);
+  const [typed, setTyped] = useState(pasted ?? "");
   const [canUndo, setCanUndo] = useState(false);
   useEffect(
     () =>
-      void section.readHistory().then(
-        ({ canUndoImport }) => setCanUndo(canUndoImport),
-        () => undefined,
-      ),
+      void section
+        .canUndo("import")
+        .then(setCanUndo, logAs("read the last import")),
     [section],
   );
   return (
@@ -61,7 +64,7 @@ export const SourceChooser = <Item extends StoredRecord>({
           mode="outlined"
           icon="content-paste"
           label={t("import.paste")}
-          onPress={() => setPasted("")}
+          onPress={session.editPasted}
         />
       ) : (
         <>
@@ -69,14 +72,17 @@ export const SourceChooser = <Item extends StoredRecord>({
             multiline
             autoFocus
             label={t("import.pasted")}
-            value={pasted}
-            onChangeText={setPasted}
+            maxLines={PASTE_LINES}
+            autoCapitalize="none"
+            autoCorrect={false}
+            value={typed}
+            onChangeText={setTyped}
           />
           <ActionButton
             mode="outlined"
             label={t("import.preview")}
-            isDisabled={!pasted.trim()}
-            onPress={() => session.paste(pasted)}
+            isDisabled={!typed.trim()}
+            onPress={() => session.paste(typed)}
           />
         </>
       )}
@@ -84,7 +90,10 @@ export const SourceChooser = <Item extends StoredRecord>({
         <ActionButton
           icon="undo"
           label={t("import.undo")}
-          onPress={async () => (await undoLastImport(section)) && onUndone()}
+          onPress={async () =>
+            (await askAndUndo(undoOfLastImport(section), "import")) &&
+            onUndone()
+          }
         />
       )}
     </ScrollView>

@@ -1,18 +1,17 @@
 import type { Section } from "@/common/services/section/createSection";
+import { type PrepareUndo, undo } from "@/common/services/section/undo";
 import type { Decisions } from "@/core/merge/decide";
-import type { ImportPlan } from "@/core/merge/plan";
+import type { ImportPlan } from "@/core/merge/types";
+import { sizeOfRevision } from "@/core/records/revise";
 import type { StoredRecord } from "@/core/records/types";
 import { reportFailure, showToast } from "@/utils/services/feedback";
 import type { Pacing } from "@/utils/services/pacing";
 import { t } from "@/utils/translates/i18n";
 
-export const undoLastImport = async <Item extends StoredRecord>(
-  section: Section<Item>,
-): Promise<boolean> => {
-  const isUndone = await reportFailure(section.undoLastImport());
-  if (isUndone) showToast({ message: t("import.undone") });
-  return !!isUndone;
-};
+export const undoOfLastImport =
+  <Item extends StoredRecord>({ storage }: Section<Item>): PrepareUndo =>
+  (transaction) =>
+    storage.prepareUndoOfLast(transaction, "import");
 
 /** Stores a confirmed plan. Resolves to whether it was saved. */
 export const saveImport = async <Item extends StoredRecord>(
@@ -21,18 +20,17 @@ export const saveImport = async <Item extends StoredRecord>(
   decisions: Decisions,
   pacing: Pacing,
 ): Promise<boolean> => {
-  const undoRecord = await reportFailure(
+  const change = await reportFailure(
     section.importRecords(plan, decisions, pacing),
   );
-  if (!undoRecord) return false;
-  const added = undoRecord.added.length;
+  if (!change) return false;
   const counts = {
-    added,
-    updated: undoRecord.replaced.length,
-    removed: undoRecord.removed.length,
+    added: change.added.length,
+    updated: change.updated.length,
+    removed: change.removed.length,
   };
   showToast(
-    added + counts.updated + counts.removed === 0
+    sizeOfRevision(change) === 0
       ? { message: t("import.nothingChanged") }
       : {
           message: t(
@@ -41,7 +39,7 @@ export const saveImport = async <Item extends StoredRecord>(
           ),
           action: {
             label: t("import.undo"),
-            onPress: () => void undoLastImport(section),
+            onPress: () => void undo(undoOfLastImport(section), "import"),
           },
         },
   );

@@ -2,8 +2,9 @@ import { createStore } from "zustand";
 import type { Section } from "@/common/services/section/createSection";
 import type { Reading, ReadOptions, Source } from "@/core/formats/types";
 import { openImport } from "@/core/importing";
-import type { Decisions } from "@/core/merge/decide";
-import type { ImportPlan } from "@/core/merge/plan";
+import { type Decisions, keyOfRow, type Verdict } from "@/core/merge/decide";
+import type { ImportPlan, PlanRow } from "@/core/merge/types";
+import { nextStamp } from "@/core/records/identity";
 import type { StoredRecord } from "@/core/records/types";
 import { saveImport } from "@/features/Transfer/services/importRecords";
 import { readPicked } from "@/features/Transfer/services/readPicked";
@@ -17,6 +18,9 @@ export type ImportState<Item> = {
   options: ReadOptions;
   /** "" keeps the file's own categories. */
   targetCategory: string;
+  isKeepingMeanings: boolean;
+  /** Kept through the preview, so that it can be corrected. */
+  pasted: string | undefined;
   reading: Reading | undefined;
   plan: ImportPlan<Item> | undefined;
   decisions: Decisions;
@@ -34,6 +38,7 @@ const START = {
   sources: [],
   options: {},
   targetCategory: "",
+  isKeepingMeanings: false,
   reading: undefined,
   plan: undefined,
   decisions: {},
@@ -44,9 +49,13 @@ const START = {
 /** One run of the Import sheet, from picking a file to saving it. */
 export const createImportSession = <Item extends StoredRecord>(
   section: Section<Item>,
+  defaultCategory?: string,
 ) => {
   const { definition } = section;
-  const store = createStore<ImportState<Item>>(() => START);
+  const store = createStore<ImportState<Item>>(() => ({
+    ...START,
+    pasted: undefined,
+  }));
   const progress = createStore(() => 0);
   const { getState: get, setState: set } = store;
   let running = new AbortController();
@@ -71,10 +80,13 @@ export const createImportSession = <Item extends StoredRecord>(
       const sources = read ? await read() : get().sources;
       if (pacing.signal.aborted) return;
       if (read) previewSources = openImport(definition, sources);
-      const { pastExports } = await section.readHistory();
+      const bases = await section.readBases();
       const work = previewSources(get().options, {
         records: section.useStore.getState().records,
-        pastExports,
+        bases,
+        now: nextStamp(),
+        defaultCategory,
+        isKeepingMeanings: get().isKeepingMeanings,
         targetCategory: get().targetCategory || undefined,
       });
       const shown = await runPaced(work, pacing);
@@ -86,8 +98,8 @@ export const createImportSession = <Item extends StoredRecord>(
     }
   };
 
-  const open = (read: () => Promise<readonly Source[]>) => {
-    set(START);
+  const open = (read: () => Promise<readonly Source[]>, pasted?: string) => {
+    set({ ...START, pasted });
     return preview(read);
   };
 
@@ -95,6 +107,7 @@ export const createImportSession = <Item extends StoredRecord>(
     store,
     progress,
     definition,
+    defaultCategory,
 
     chooseFiles: async () => {
       try {
@@ -108,7 +121,21 @@ export const createImportSession = <Item extends StoredRecord>(
     },
 
     paste: (text: string) =>
-      open(async () => [{ name: "", bytes: new TextEncoder().encode(text) }]),
+      open(
+        async () => [{ name: "", bytes: new TextEncoder().encode(text) }],
+        text,
+      ),
+
+    /** Opens the paste box, with the text that was previewed if there is one. */
+    editPasted: () => {
+      running.abort();
+      set({ ...START, pasted: get().pasted ?? "" });
+    },
+
+    keepMeanings: (isKeepingMeanings: boolean) => {
+      set({ isKeepingMeanings });
+      return preview();
+    },
 
     setOptions: (options: ReadOptions) => {
       set({ options: { ...get().options, ...options }, decisions: {} });
@@ -132,6 +159,12 @@ export const createImportSession = <Item extends StoredRecord>(
 
     decide: (decisions: Decisions) =>
       set({ decisions: { ...get().decisions, ...decisions } }),
+
+    choose: (rows: readonly PlanRow<Item>[], verdict: Verdict) => {
+      const byRow = new Map(get().decisions.byRow);
+      rows.forEach((row) => byRow.set(keyOfRow(row), verdict));
+      set({ decisions: { ...get().decisions, byRow } });
+    },
 
     /** Resolves to whether it was saved. A second call meanwhile does nothing. */
     confirm: async (): Promise<boolean> => {

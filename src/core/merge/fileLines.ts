@@ -1,0 +1,109 @@
+import maxBy from "lodash/maxBy";
+import { createLinePrinter } from "@/core/merge/base";
+import { groupBy } from "@/core/merge/pairing";
+import { compareWordings, toWording } from "@/core/merge/similarity";
+import type { Comparison, FileLine } from "@/core/merge/types";
+import type { StoredRecord } from "@/core/records/types";
+import { withCell } from "@/core/sections/cells";
+import { lookAlikeKey } from "@/core/sections/lookAlike";
+import { each, mapEach, type Work } from "@/utils/functions/work";
+
+/** For keys that only look like a stored or an earlier one: that one's spelling. */
+function* findSpellings<Item extends StoredRecord>(
+  { definition: { uniqueKeyOf }, file, records, byKey }: Comparison<Item>,
+  column: number,
+): Work<Map<string, string>> {
+  const spellings = new Map<string, string>();
+  const strangers: string[] = [];
+  yield* each(
+    file.lines,
+    ({ cells }) =>
+      byKey.has(cells[column] as string) ||
+      strangers.push(cells[column] as string),
+  );
+  if (!uniqueKeyOf || strangers.length === 0) return spellings;
+
+  /** By plain form, for the few keys that anyone spells otherwise. */
+  const chosen = new Map<string, string | undefined>();
+  const note = (key: string, isStored: boolean) => {
+    const plain = lookAlikeKey(key);
+    if (plain === key) return;
+    chosen.set(
+      plain,
+      byKey.has(plain)
+        ? plain
+        : (chosen.get(plain) ?? (isStored ? key : undefined)),
+    );
+  };
+  yield* each(records, (record) => note(uniqueKeyOf(record), true));
+  yield* each(strangers, (key) => note(key, false));
+  yield* each(chosen.size > 0 ? strangers : [], (key) => {
+    const plain = lookAlikeKey(key);
+    const spelling = chosen.get(plain);
+    if (spelling !== undefined) spellings.set(key, spelling);
+    // Twins in an export were stored so, and both arrive.
+    else if (chosen.has(plain) && file.exports.length === 0)
+      chosen.set(plain, key);
+  });
+  return spellings;
+}
+
+/** Of documents with one id, all but the closest are copies made to start a new one. */
+function* disownCopies<Item extends StoredRecord>(
+  { definition: { toCells, nameColumn }, byId }: Comparison<Item>,
+  lines: readonly FileLine<Item>[],
+): Work<void> {
+  const groups = yield* groupBy({
+    items: lines,
+    keyOf: ({ document }) => document?.id ?? "",
+  });
+  yield* each([...groups], ([id, members]) => {
+    if (members.length === 1) return;
+    const record = byId.get(id);
+    const stored = record ? toCells(record) : [];
+    const closest = maxBy(
+      members,
+      ({ cells }) =>
+        Number(cells[nameColumn] === stored[nameColumn]) / 2 +
+        compareWordings(stored.map(toWording), cells.map(toWording)).share,
+    );
+    for (const line of members) {
+      if (line !== closest)
+        line.document = { fileName: line.document?.fileName ?? "" };
+    }
+  });
+}
+
+/** A file's lines with their fingerprints, ready to be paired. */
+export function* toFileLines<Item extends StoredRecord>(
+  comparison: Comparison<Item>,
+): Work<FileLine<Item>[]> {
+  const { definition, file } = comparison;
+  const column = definition.entryColumns?.key;
+  const spellings =
+    column === undefined ? undefined : yield* findSpellings(comparison, column);
+  const printLine = createLinePrinter(definition.columns);
+  const lines = yield* mapEach(
+    file.lines,
+    ({ line, cells: read, document }, index): FileLine<Item> => {
+      const spelling = spellings?.size
+        ? spellings.get(read[column as number] as string)
+        : undefined;
+      const cells = spelling
+        ? withCell(read, column as number, spelling)
+        : read;
+      return {
+        line,
+        index,
+        cells,
+        prints: printLine(cells),
+        document,
+        base: undefined,
+        record: undefined,
+        isLikely: false,
+      };
+    },
+  );
+  if (file.lines[0]?.document) yield* disownCopies(comparison, lines);
+  return lines;
+}

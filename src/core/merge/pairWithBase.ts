@@ -1,0 +1,136 @@
+import { type BaseLine, documentMarkOf } from "@/core/merge/base";
+import {
+  fingerprintAt,
+  fingerprintsAt,
+  NO_TEXT,
+} from "@/core/merge/fingerprint";
+import { pairOff } from "@/core/merge/pairing";
+import { pairClosest } from "@/core/merge/resemblance";
+import type { Comparison, FileLine } from "@/core/merge/types";
+import type { StoredRecord } from "@/core/records/types";
+import { joinCells } from "@/core/sections/cells";
+import type { Cells } from "@/core/sections/types";
+import { each, filterEach, mapEach, type Work } from "@/utils/functions/work";
+
+/** So many edited lines come from one operation on a column, so another pairs them. */
+const BULK_EDIT = 1000;
+
+type Printed = { prints: string };
+
+/** Lines that say something new: no copy of another line, or of a stored record. */
+function* withoutCopies<Item extends StoredRecord>(
+  { definition, records, givenColumns }: Comparison<Item>,
+  all: readonly FileLine<Item>[],
+  fresh: readonly FileLine<Item>[],
+): Work<readonly FileLine<Item>[]> {
+  const seen = new Set<string>();
+  yield* each(all, ({ base, prints }) => base && seen.add(prints));
+  const stored = new Set<string>();
+  // A key that is stored may still be what another was renamed to.
+  yield* each(definition.entryColumns ? [] : records, (record) =>
+    stored.add(joinCells(definition.toCells(record), givenColumns)),
+  );
+  return yield* filterEach(fresh, ({ prints, cells }) => {
+    const isCopy =
+      seen.has(prints) ||
+      (stored.size > 0 && stored.has(joinCells(cells, givenColumns)));
+    seen.add(prints);
+    return !isCopy;
+  });
+}
+
+/** Gives each line the base line that it was, and returns those that are gone. */
+export function* pairWithBase<Item extends StoredRecord>(
+  comparison: Comparison<Item>,
+  lines: readonly FileLine<Item>[],
+  baseLines: readonly BaseLine[],
+): Work<readonly BaseLine[]> {
+  const { definition, file, givenColumns, byId } = comparison;
+  const { columns, sameRecord, categoryColumn, toCells } = definition;
+  let [fresh, vanished] = [lines, baseLines];
+  let isLikely = false;
+  const join = (line: FileLine<Item>, base: BaseLine) => {
+    line.base = base;
+    line.record = byId.get(base.id);
+    line.isLikely = isLikely;
+  };
+  function* pairBy(
+    ofLine: (line: FileLine<Item>) => string,
+    ofBase: (line: BaseLine) => string,
+    isOnlyUnique?: boolean,
+  ) {
+    [fresh, vanished] = yield* pairOff(
+      { items: fresh, keyOf: ofLine },
+      { items: vanished, keyOf: ofBase },
+      join,
+      isOnlyUnique,
+    );
+  }
+  const pairByColumns = (some: readonly number[], isOnlyUnique?: boolean) => {
+    const keyOf = ({ prints }: Printed) => {
+      const key = fingerprintsAt(prints, some);
+      return key === NO_TEXT ? "" : key;
+    };
+    return pairBy(keyOf, keyOf, isOnlyUnique);
+  };
+  const identity = (
+    sameRecord.certain[sameRecord.certain.length - 1] ?? []
+  ).filter((at) => at !== categoryColumn);
+  const telling = givenColumns.filter((at) => columns[at]?.isTelling);
+
+  if (lines[0]?.document) {
+    yield* pairBy(
+      ({ document }) => documentMarkOf(document),
+      ({ documentMark }) => documentMark,
+    );
+    // Made from a version of its note that no base holds.
+    fresh = fresh.filter(({ document }) => !byId.has(document?.id ?? ""));
+  }
+  yield* pairByColumns(givenColumns);
+  yield* pairByColumns(identity, true);
+  if (file.isExcerpt) return [];
+  if (fresh.length === 0 || vanished.length === 0) return vanished;
+
+  // Exports that were pasted together hold a record more than once.
+  const claimed = new Set<string | undefined>();
+  yield* each(lines, ({ base, document }) =>
+    claimed.add(base?.id ?? document?.id),
+  );
+  vanished = yield* filterEach(
+    vanished,
+    ({ id }) => !claimed.has(id) && !!claimed.add(id),
+  );
+  const unknown = fresh.filter(({ document }) => !document?.id);
+  fresh = yield* withoutCopies(comparison, lines, unknown);
+
+  isLikely = true;
+  for (const column of [...telling].reverse()) {
+    if (Math.min(fresh.length, vanished.length) > BULK_EDIT)
+      yield* pairByColumns([column], true);
+  }
+  const profileOf = ({ prints }: Printed, cells: Cells | undefined) => ({
+    texts: telling.map((at) => cells?.[at] ?? ""),
+    prints: telling.map((at) => fingerprintAt(prints, at)),
+  });
+  const taken = new Set<number>();
+  yield* pairClosest(
+    yield* mapEach(vanished.length > 0 ? fresh : [], (line) =>
+      profileOf(line, line.cells),
+    ),
+    yield* mapEach(fresh.length > 0 ? vanished : [], (line) => {
+      // A base keeps no text, so the record's stands in for it.
+      const record = byId.get(line.id);
+      return profileOf(line, record && toCells(record));
+    }),
+    (line, base) => {
+      join(fresh[line] as FileLine<Item>, vanished[base] as BaseLine);
+      taken.add(base);
+    },
+  );
+  fresh = unknown.filter(({ base }) => !base);
+  vanished = vanished.filter((_, at) => !taken.has(at));
+  // Among those with the same text, it does not matter which is which.
+  yield* pairByColumns(telling);
+  yield* pairByColumns(identity);
+  return vanished;
+}
