@@ -13,6 +13,8 @@ const CLOSING = /\n(?:---|\.\.\.)[ \t]*(?:\n\n?|$)/;
 const UUID = "[\\da-f]{8}(?:-[\\da-f]{4}){3}-[\\da-f]{12}";
 const WHOLE_UUID = new RegExp(`^${UUID}$`, "i");
 const ID_LINE = new RegExp(`^id: ${UUID}$`, "m");
+const EXPORTED_FIELDS =
+  /^id: (\w[\w-]*)\ncreated: (\d[\d:.T-]+Z)\nupdated: (\d[\d:.T-]+Z)$/;
 
 // Loaded on first use, as most launches read and write no front matter.
 // eslint-disable-next-line @typescript-eslint/no-require-imports
@@ -21,6 +23,9 @@ const loadYaml = (): typeof import("js-yaml") => require("js-yaml");
 export const isUuid = (text: string): boolean => WHOLE_UUID.test(text);
 
 const parse = (yaml: string): unknown => {
+  // Most files of an export start so, and the parser is a sixth of their import.
+  const [, id, created, updated] = EXPORTED_FIELDS.exec(yaml) ?? [];
+  if (id) return { id, created, updated };
   const { FAILSAFE_SCHEMA, load } = loadYaml();
   try {
     return load(yaml, {
