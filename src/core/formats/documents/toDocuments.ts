@@ -34,16 +34,12 @@ const toCells = (note: FoundNote, folderName: string): string[] => {
   ];
 };
 
-const toFacts = (file: NoteFile, note: FoundNote): DocumentFacts => {
-  const updatedAt =
-    note.updatedAt ?? note.createdAt ?? toInstant(file.modifiedAt);
-  return {
-    fileName: pathOf(file),
-    id: note.id,
-    createdAt: note.createdAt ?? updatedAt,
-    updatedAt,
-  };
-};
+const toFacts = (file: NoteFile, note: FoundNote): DocumentFacts => ({
+  fileName: pathOf(file),
+  id: note.id,
+  createdAt: note.createdAt,
+  updatedAt: note.updatedAt ?? note.createdAt ?? toInstant(file.modifiedAt),
+});
 
 /** The notes as lines to import, and a count of all that is left out. */
 export function* toDocuments(
