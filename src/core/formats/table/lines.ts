@@ -1,69 +1,55 @@
 import range from "lodash/range";
 import union from "lodash/union";
 import { checkLines } from "@/core/formats/checkLines";
-import { findLayout } from "@/core/formats/table/layout";
+import { createRecordReader } from "@/core/formats/table/cells";
+import { isWordList, WORD_ROLES } from "@/core/formats/table/choice";
+import { layOut } from "@/core/formats/table/layout";
+import { splitOnlyColumn } from "@/core/formats/table/onlyColumn";
 import type {
   ColumnChoice,
   Layout,
+  Row,
   Table,
   TableOptions,
 } from "@/core/formats/table/types";
-import { unguard } from "@/core/formats/text/guard";
-import { htmlToText } from "@/core/formats/text/html";
-import { unescapeNewlines } from "@/core/formats/text/newlines";
+import { isHeading } from "@/core/formats/text/markdown";
 import { filledWidth } from "@/core/formats/text/rows";
-import type {
-  CheckedFile,
-  CheckedLines,
-  Line,
-  Reading,
-} from "@/core/formats/types";
-import type { Column, SectionColumns } from "@/core/sections/types";
+import { isWholeLines } from "@/core/formats/text/splitLines";
+import type { CheckedFile, CheckedLines, Reading } from "@/core/formats/types";
+import type { SectionColumns } from "@/core/sections/types";
 import type { Problem } from "@/utils/functions/problem";
-import { cleanAndTrim, cleanText } from "@/utils/functions/text";
 import { mapEach, type Work } from "@/utils/functions/work";
 
-const readShownCell = (cell: string, { isUntrimmed }: Column) =>
-  isUntrimmed ? cleanText(cell) : cleanAndTrim(cell);
-
-const createCellReader = ({ syntax, exports }: Table) => {
-  if (!syntax) return readShownCell;
-  const { anki, separator, isClean } = syntax;
-  const hasEscapes = exports.length > 0 || (separator === "\t" && !anki);
-  return (cell: string, { isUntrimmed }: Column): string => {
-    let text = unguard(isUntrimmed ? cell : cell.trim());
-    if (hasEscapes) text = unescapeNewlines(text);
-    if (anki?.isHtml) text = cleanText(htmlToText(text));
-    else if (!isClean) text = cleanText(text);
-    return isUntrimmed ? text : text.trim();
-  };
+/** What is wrong with a row of one cell. A sheet's row may just end early. */
+const loneCellProblem = (
+  { syntax, split }: Table,
+  cell: string,
+): Problem | undefined => {
+  if (!syntax || !split) return undefined;
+  if (isHeading(cell)) return { code: "isHeading" };
+  if (isWholeLines(split)) return undefined;
+  return split === "\t"
+    ? { code: "noSeparator" }
+    : { code: "notSplit", text: split };
 };
 
 /** Turns a table's rows into checked lines in the section's columns. */
 function* readLines(
   table: Table,
-  { firstRecordRow, width }: Layout,
+  { records, width }: Layout,
   choice: ColumnChoice,
   definition: SectionColumns,
 ): Work<CheckedLines> {
-  const readCell = createCellReader(table);
-  const rows = table.rows.slice(firstRecordRow);
-  const presets = definition.columns.map((_, at) =>
-    at === definition.categoryColumn ? (table.category ?? "") : "",
-  );
-  const toLine = ({ line, cells }: Line): Line => ({
+  const readRecord = createRecordReader(table, choice, definition);
+  const candidates = yield* mapEach(records, ({ line, cells }) => ({
     line,
-    cells: definition.columns.map((column, at) => {
-      const cell = cells[choice[at] ?? -1] || presets[at];
-      return cell ? readCell(cell, column) : "";
-    }),
-  });
-  const candidates = yield* mapEach(rows, toLine);
+    cells: readRecord(cells),
+  }));
 
-  const cellsAt = (index: number) => (rows[index] as Line).cells;
+  const cellsAt = (index: number) => (records[index] as Row).cells;
   const shapeProblem = (index: number): Problem | undefined => {
     const cells = cellsAt(index);
-    if (cells.length < 2) return { code: "noSeparator" };
+    if (cells.length < 2) return loneCellProblem(table, cells[0] ?? "");
     if (cells.length <= width || filledWidth(cells) <= width) return undefined;
     return { code: "tooManyCells", length: filledWidth(cells), limit: width };
   };
@@ -76,14 +62,16 @@ function* readLines(
 const absentFrom = (
   { rows, columnNames = [] }: Table,
   choice: ColumnChoice,
-  { columns }: SectionColumns,
-) =>
-  range(columns.length).filter((at) => {
-    const index = choice[at] ?? Infinity;
-    return (
-      !columnNames[index] && !rows.some(({ cells }) => index < cells.length)
-    );
-  });
+  definition: SectionColumns,
+) => {
+  const isReached = (index: number) =>
+    !!columnNames[index] || rows.some(({ cells }) => index < cells.length);
+  const hasTags = isWordList(definition) && choice[WORD_ROLES.tags]?.length;
+  return range(definition.columns.length).filter(
+    (at) =>
+      !choice[at]?.some(isReached) && !(hasTags && at === WORD_ROLES.value),
+  );
+};
 
 /** Reads each table by its own layout, and stops at one that needs a choice. */
 export function* readTables(
@@ -92,12 +80,17 @@ export function* readTables(
   options: TableOptions,
 ): Work<Reading> {
   const checked: CheckedFile = { lines: [], invalid: [], exports: [] };
-  let tabular: Reading["tabular"];
-  for (const table of tables) {
-    const layout = findLayout(table, definition, options);
+  const laidOut: { table: Table; layout: Layout }[] = [];
+  // One sheet among several is no reason to ask how all are to be read.
+  const fallback = tables.length > 1 ? "words" : undefined;
+  for (const given of tables) {
+    const table = isWordList(definition)
+      ? yield* splitOnlyColumn(given, options.split, fallback)
+      : given;
+    const layout = yield* layOut(table, definition, options);
     if (!layout.columns)
       return { checked: undefined, tabular: { table, layout } };
-    tabular ??= { table, layout };
+    laidOut.push({ table, layout });
     const read = yield* readLines(table, layout, layout.columns, definition);
     checked.lines = checked.lines.concat(read.lines);
     checked.invalid = checked.invalid.concat(read.invalid);
@@ -108,5 +101,9 @@ export function* readTables(
       absentFrom(table, layout.columns, definition),
     );
   }
-  return { checked, tabular };
+  const [first, ...otherSheets] = laidOut;
+  return {
+    checked,
+    tabular: first && { ...first, layout: { ...first.layout, otherSheets } },
+  };
 }

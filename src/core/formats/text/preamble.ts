@@ -1,8 +1,12 @@
+import times from "lodash/times";
+import { MAX_CELLS } from "@/core/formats/text/rows";
+
 const ANKI_LINE =
   /^#(separator|html|tags|columns|deck|notetype|if matches|match scope|(?:guid|notetype|deck|tags) column):(.*)$/i;
 const EXCEL_LINE = /^"?sep=(.)"?$/i;
 const STARDICT_LINE = /^##[^\t]+\t/;
 
+const ANKI_COLUMNS = ["guid", "notetype", "deck", "tags"];
 const ANKI_SEPARATORS = new Map([
   ["tab", "\t"],
   ["comma", ","],
@@ -15,10 +19,8 @@ const ANKI_SEPARATORS = new Map([
 export type AnkiSettings = {
   isHtml: boolean;
   deck: string | undefined;
-  /** Counted from 0, as are `ownColumns`. */
-  deckColumn: number | undefined;
-  /** Columns that hold Anki's own data rather than a note's fields. */
-  ownColumns: number[];
+  /** For each column, what of Anki's own it holds, or "" for a note's field. */
+  ownColumns: string[];
 };
 
 export type Preamble = {
@@ -28,17 +30,17 @@ export type Preamble = {
   anki: AnkiSettings | undefined;
 };
 
-const toAnkiSettings = (lines: Map<string, string>): AnkiSettings => {
-  const column = (name: string) => Number(lines.get(`${name} column`)) - 1;
-  return {
-    isHtml: lines.get("html")?.toLowerCase() === "true",
-    deck: lines.get("deck"),
-    deckColumn: column("deck") >= 0 ? column("deck") : undefined,
-    ownColumns: ["guid", "notetype", "deck", "tags"]
-      .map(column)
-      .filter((index) => index >= 0),
-  };
-};
+const toAnkiSettings = (lines: Map<string, string>): AnkiSettings => ({
+  isHtml: lines.get("html")?.toLowerCase() === "true",
+  deck: lines.get("deck"),
+  ownColumns: times(
+    MAX_CELLS,
+    (index) =>
+      ANKI_COLUMNS.find(
+        (name) => Number(lines.get(`${name} column`)) === index + 1,
+      ) ?? "",
+  ),
+});
 
 /** Reads the lines that Anki, StarDict or Excel put before the records. */
 export const readPreamble = (text: string): Preamble => {

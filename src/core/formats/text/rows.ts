@@ -1,7 +1,7 @@
-import type { Line } from "@/core/formats/types";
+import type { Row, Span } from "@/core/formats/table/types";
 
 /** No section has nearly this many, and a row of millions would fill memory. */
-const MAX_CELLS = 256;
+export const MAX_CELLS = 256;
 
 export const isBlank = (cell: string): boolean => cell.trim() === "";
 
@@ -12,15 +12,53 @@ export const filledWidth = (cells: readonly string[]): number => {
   return width;
 };
 
+/** A text without the quotes that a spreadsheet put round the whole of it. */
+export const unquote = (text: string): string => {
+  if (text.length < 2 || text[0] !== '"' || !text.endsWith('"')) return text;
+  const inner = text.slice(1, -1);
+  return inner.replace(/""/g, "").includes('"')
+    ? text
+    : inner.replace(/""/g, '"');
+};
+
+/** Splits a line at each separator. What is past the last column stays whole. */
+export const splitCells = (line: string, separator: string): string[] => {
+  const cells = line.split(separator, MAX_CELLS);
+  if (cells.length === MAX_CELLS) {
+    cells.push(line.slice(cells.join(separator).length + separator.length));
+  }
+  return cells;
+};
+
+/** Gives the next row that is not blank, of a text with LF line ends. */
+export type RowReader = () => Row | undefined;
+
+/** Reads each line as one cell. */
+export const createLineReader = (text: string): RowReader => {
+  let at = 0;
+  let line = 0;
+  return () => {
+    while (at < text.length) {
+      const end = text.indexOf("\n", at);
+      const cell = text.slice(at, end < 0 ? undefined : end);
+      at += cell.length + 1;
+      line++;
+      if (!isBlank(cell)) return { line, cells: [cell] };
+    }
+    return undefined;
+  };
+};
+
 /**
- * Returns a function that gives the next row of `text` that is not blank. The
- * text has LF line ends. CSV libraries let a stray quote swallow the following
- * lines; here only a well-formed, wholly quoted cell is unquoted.
+ * Reads rows as a spreadsheet writes them. CSV libraries let a stray quote
+ * swallow the following lines; here only a well-formed, wholly quoted cell is
+ * unquoted.
  */
 export const createRowReader = (
   text: string,
   separator: string,
-): (() => Line | undefined) => {
+  onSpan?: (span: Span) => void,
+): RowReader => {
   const isTabbed = separator === "\t";
   const canPadQuotes = !isTabbed && separator !== " ";
   let at = 0;
@@ -53,7 +91,9 @@ export const createRowReader = (
     const content = text.slice(open + 1, close);
     if (close > lineEnd) {
       if (isTabbed && content.includes("\t")) return undefined;
+      const from = line;
       for (; lineEnd < close; line++) lineEnd = find("\n", lineEnd + 1);
+      onSpan?.({ from, to: line });
     }
     at = end;
     return content.replace(/""/g, '"');
@@ -69,7 +109,7 @@ export const createRowReader = (
   return () => {
     while (at < text.length) {
       lineEnd = find("\n", at);
-      const row: Line = { line, cells: [] };
+      const row: Row = { line, cells: [] };
       let hasText = false;
       do {
         const mayBeQuoted = canPadQuotes || text[at] === '"';

@@ -1,59 +1,108 @@
-import countBy from "lodash/countBy";
+import compact from "lodash/compact";
 import maxBy from "lodash/maxBy";
 import { isAppHeader } from "@/core/formats/table/appHeader";
-import { createRowReader } from "@/core/formats/text/rows";
-import type { Line } from "@/core/formats/types";
+import { shareOf, usualLength } from "@/core/formats/table/shares";
+import type { Row } from "@/core/formats/table/types";
+import {
+  createLineReader,
+  createRowReader,
+  type RowReader,
+} from "@/core/formats/text/rows";
+import { BULLET_OR_NUMBER, sampleLines } from "@/core/formats/text/splitLines";
+import { firstTypedIn, typedFit } from "@/core/formats/text/typedSeparators";
 
-const SAMPLE_ROWS = 200;
+const SAMPLE_ROWS = 500;
 const SAMPLE_CHARACTERS = 1_000_000;
+/** In fewer lines than this, a separator is a word's own punctuation. */
+const LEAST_SHARE = 0.1;
 // Not the `m` flag, which also takes U+2028 inside a cell for a line end.
 const APP_HEADER_SEPARATOR = /(?:^|\n)"?#!pk-[a-z]+"?([;,\t])/;
 const QUOTED_CELL = /(^|[;,])(?:"[^"]*")+(?=[;,]|$)/gm;
 
-/** The number that most rows give, and the share of rows that give it. */
-export const commonest = (numbers: readonly number[]) => {
-  const [value = "0", count = 0] =
-    maxBy(Object.entries(countBy(numbers)), ([, times]) => times) ?? [];
-  return { value: Number(value), share: count / (numbers.length || 1) };
-};
+/** A separator, and the share of lines that it splits. */
+type Fit = { separator: string; share: number };
 
-const sampleRecords = (text: string, separator: string): Line[] => {
-  const nextRow = createRowReader(text, separator);
-  const rows: Line[] = [];
+const sampleRecords = (nextRow: RowReader): Row[] => {
+  const rows: Row[] = [];
   for (let row = nextRow(); row && rows.length < SAMPLE_ROWS; row = nextRow()) {
     if (!isAppHeader(row.cells)) rows.push(row);
   }
   return rows;
 };
 
-/** How well a separator fits, or 0 if the records do not split evenly on it. */
-const fitOf = (text: string, separator: string): number => {
-  const rows = sampleRecords(text, separator);
-  const { value, share } = commonest(rows.map(({ cells }) => cells.length));
-  // A title above a table is no sign against it.
-  const isEven =
-    share > 0.5 || rows.every(({ cells }, at) => at === 0 || cells.length > 1);
-  if (!isEven || !rows.some(({ cells }) => cells.length > 1)) return 0;
-  if (value < 2 && share > 0.5) return 0;
+const isSplit = ({ cells }: Row) => cells.length > 1;
+
+/** A tab that indents a line, or follows its bullet, separates nothing. */
+const hasTabAfterText = ({ cells }: Row) =>
+  cells.join("\t").trimStart().replace(BULLET_OR_NUMBER, "").includes("\t");
+
+/** How a text splits as CSV: in all, and with no space after the separator. */
+const csvFits = (text: string, separator: string, isWordList: boolean) => {
+  const rows = sampleRecords(createRowReader(text, separator));
+  const shareWith = (passes: (cells: string[]) => boolean) =>
+    shareOf(rows, (row) => isSplit(row) && passes(row.cells));
+  const usual = usualLength(rows.filter(isSplit));
+  const even = shareWith(({ length }) => length === usual);
   // Punctuation has a space after it and leaves quotes behind; a separator not.
-  const tidy = rows.filter(
-    ({ cells }) => cells.length > 1 && !cells.some((c) => /^[ "]|"$/.test(c)),
+  const tidy = shareWith((cells) => !cells.some((it) => /^[ "]|"$/.test(it)));
+  const tight = shareWith((cells) =>
+    cells.slice(1).some((it) => /^\S/.test(it)),
   );
-  return share + tidy.length / rows.length / 2;
+  const loose = shareWith(([key = ""]) => !isWordList || !firstTypedIn(key));
+  return {
+    merit: even + tidy / 2,
+    tight: { separator, share: tight },
+    loose: { separator, share: loose },
+  };
 };
 
-/** Tab, unless the records hold none and split evenly on ";" or ",". */
-export const detectSeparator = (text: string): string => {
+const lineFits = (rows: readonly Row[]): Fit[] => {
+  const lines = sampleLines(rows);
+  return compact([
+    { separator: "|", share: shareOf(lines, (line) => line.includes("|")) },
+    typedFit(lines),
+  ]);
+};
+
+/** The first that fits more than half of the lines, or else fits the most. */
+const bestOf = (fits: readonly Fit[]): string | undefined => {
+  const best = fits.find(({ share }) => share > 0.5) ?? maxBy(fits, "share");
+  return best && best.share >= LEAST_SHARE ? best.separator : undefined;
+};
+
+/** The separator in a sheet's only column, if its cells hold one. */
+export const detectTypedSeparator = (lines: readonly Row[]) =>
+  lineFits(lines).find(({ share }) => share > 0.5)?.separator;
+
+/** A file's separator. Only someone's word list can be without one. */
+export const detectSeparator = (
+  text: string,
+  isWordList: boolean,
+): string | undefined => {
   const start = text.slice(0, SAMPLE_CHARACTERS);
-  const named = APP_HEADER_SEPARATOR.exec(start)?.[1];
+  const isExport = start.includes("#!pk-");
+  const named = isExport && APP_HEADER_SEPARATOR.exec(start)?.[1];
   if (named && named !== "\t") return named;
   // A tab in a CSV's quoted cell separates nothing, but an export is no CSV.
-  const bare = named ? start : start.replace(QUOTED_CELL, "$1x");
-  const hasTabs = sampleRecords(bare, "\t").some(
-    ({ cells }) => cells.length > 1,
-  );
-  if (hasTabs) return "\t";
-  const [semicolon, comma] = [fitOf(start, ";"), fitOf(start, ",")];
-  if (semicolon === 0 && comma === 0) return "\t";
-  return comma > semicolon ? "," : ";";
+  const bare =
+    named || !start.includes('"') ? start : start.replace(QUOTED_CELL, "$1x");
+  const tabbed = sampleRecords(createRowReader(bare, "\t"));
+  const tab = { separator: "\t", share: shareOf(tabbed, hasTabAfterText) };
+  if (named ? tabbed.some(isSplit) : tab.share > 0.5) return "\t";
+
+  const mayBeTyped = isWordList && !isExport;
+  const csv = [";", ","]
+    .map((separator) => csvFits(start, separator, mayBeTyped))
+    .sort((a, b) => b.merit - a.merit);
+  const lines = mayBeTyped ? sampleRecords(createLineReader(start)) : [];
+  // Commas in the cells of a Markdown table separate nothing.
+  if (shareOf(sampleLines(lines), (line) => line[0] === "|") > 0.5) return "|";
+  const best = bestOf([
+    tab,
+    ...csv.map(({ tight }) => tight),
+    ...lineFits(lines),
+    ...csv.map(({ loose }) => loose),
+  ]);
+  const isTabbed = lines.length === 0 || shareOf(tabbed, isSplit) > 0.5;
+  return best ?? (isTabbed ? "\t" : undefined);
 };

@@ -1,10 +1,16 @@
 import { isAppHeader, readAppHeaders } from "@/core/formats/table/appHeader";
-import type { Table } from "@/core/formats/table/types";
+import { isWordList } from "@/core/formats/table/choice";
+import type { Row, Span, Split, Table } from "@/core/formats/table/types";
 import { BYTE_ORDER_MARK } from "@/core/formats/text/exportText";
+import { isDecoration } from "@/core/formats/text/markdown";
 import { readPreamble } from "@/core/formats/text/preamble";
-import { createRowReader } from "@/core/formats/text/rows";
+import {
+  createLineReader,
+  createRowReader,
+  type RowReader,
+} from "@/core/formats/text/rows";
 import { detectSeparator } from "@/core/formats/text/separator";
-import type { Line } from "@/core/formats/types";
+import { isWholeLines, splitLines } from "@/core/formats/text/splitLines";
 import type { Cells, SectionColumns } from "@/core/sections/types";
 import { MAX_FILE_RECORDS } from "@/utils/constants/limits";
 import { Refusal } from "@/utils/functions/problem";
@@ -12,18 +18,17 @@ import { cleanText, withLineFeeds } from "@/utils/functions/text";
 import type { Work } from "@/utils/functions/work";
 
 const ROWS_PER_STEP = 256;
+const EXPORT_HEADER_LINES = 2;
+const SPREADSHEET_SEPARATORS = ["\t", ";", ","];
 const BACKUP_START = /^\s*\{\s*"format"\s*:\s*"pk-backup"/;
 
-/** Visits each row that is not blank. */
 function* eachRow(
-  text: string,
-  separator: string,
+  nextRow: RowReader,
   lineCount: number,
-  visit: (row: Line) => void,
+  visit: (row: Row) => void,
 ): Work<void> {
-  const nextRow = createRowReader(text, separator);
   const visitSome = () => {
-    let row: Line | undefined;
+    let row: Row | undefined;
     for (let n = 0; n < ROWS_PER_STEP && (row = nextRow()); n++) visit(row);
     return row;
   };
@@ -32,51 +37,74 @@ function* eachRow(
   }
 }
 
+/** Counts rows without keeping them, so that a refusal takes little memory. */
+function* checkRowCount(nextRow: RowReader, lineCount: number): Work<void> {
+  let records = 0;
+  let headers = 0;
+  yield* eachRow(nextRow, lineCount, ({ cells }) => {
+    const count = isAppHeader(cells) ? ++headers : ++records;
+    const together = records + headers - EXPORT_HEADER_LINES;
+    if (Math.max(count, together) > MAX_FILE_RECORDS) {
+      throw new Refusal({ code: "tooManyRecords", limit: MAX_FILE_RECORDS });
+    }
+  });
+}
+
 /** Files that were joined end to end hold a byte-order mark at each joint. */
 const withoutJoints = (text: string): string =>
   text.includes(BYTE_ORDER_MARK)
     ? text.replace(/(^|\n)\ufeff(?="?#!)/g, "$1")
     : text;
 
-const countLines = (text: string): number => {
-  let count = 1;
-  for (let at = 0; (at = text.indexOf("\n", at) + 1) > 0;) count++;
-  return count;
+/** The number of the line on which `offset` stands. */
+const lineAt = (text: string, offset: number): number => {
+  let line = 1;
+  for (let at = 0; (at = text.indexOf("\n", at) + 1) > 0 && at <= offset;)
+    line++;
+  return line;
 };
 
-/** Splits a file's text into rows, or refuses the file. */
+/** Splits a file's text into rows, by `chosen` if given, or refuses the file. */
 export function* splitText(
   fileText: string,
-  { name, columns }: SectionColumns,
+  definition: SectionColumns,
+  chosen?: Split,
 ): Work<Table> {
   if (BACKUP_START.test(fileText.slice(0, 100))) {
     throw new Refusal({ code: "isBackup" });
   }
   const text = withoutJoints(withLineFeeds(fileText));
-  const { body, anki, ...preamble } = readPreamble(text);
-  const separator = preamble.separator ?? detectSeparator(body);
-  const lineCount = countLines(body);
+  const { body, anki, separator: declared } = readPreamble(text);
+  const isList = isWordList(definition);
+  const split = chosen ?? declared ?? detectSeparator(body, isList);
+  const separator = !split || isWholeLines(split) ? "\n" : split;
+  const hasColumns = [declared, ...SPREADSHEET_SEPARATORS].includes(separator);
+  const readRows = (onSpan?: (span: Span) => void) =>
+    hasColumns
+      ? createRowReader(body, separator, onSpan)
+      : createLineReader(body);
+  const lineCount = lineAt(body, body.length);
+  if (lineCount > MAX_FILE_RECORDS) yield* checkRowCount(readRows(), lineCount);
 
-  if (lineCount > MAX_FILE_RECORDS) {
-    // Counted without being kept, so that the refusal takes little memory.
-    let count = 0;
-    yield* eachRow(body, separator, lineCount, ({ cells }) => {
-      if (!isAppHeader(cells) && ++count > MAX_FILE_RECORDS) {
-        throw new Refusal({ code: "tooManyRecords", limit: MAX_FILE_RECORDS });
-      }
-    });
-  }
-
-  const rows: Line[] = [];
+  const rows: Row[] = [];
   const headerRows: Cells[] = [];
-  yield* eachRow(body, separator, lineCount, (row) => {
-    if (isAppHeader(row.cells)) headerRows.push(row.cells);
-    else rows.push(row);
+  const spans: Span[] = [];
+  const lastHeaderLine = lineAt(body, body.lastIndexOf("#!"));
+  const nextRow = readRows((span) => spans.push(span));
+  yield* eachRow(nextRow, lineCount, (row) => {
+    const { line, cells } = row;
+    if (line <= lastHeaderLine && isAppHeader(cells)) headerRows.push(cells);
+    else if (cells.length > 1 || !isList || !isDecoration(cells[0] as string)) {
+      rows.push(row);
+    }
   });
+  const { name, columns } = definition;
   return {
     ...readAppHeaders(headerRows, name, columns[0]?.name ?? ""),
-    rows,
+    ...(split && !hasColumns ? yield* splitLines(rows, split) : { rows }),
+    split,
+    needsSplit: !split,
     category: anki?.deck,
-    syntax: { separator, anki, isClean: cleanText(body) === body },
+    syntax: { separator, anki, spans, isClean: cleanText(body) === body },
   };
 }

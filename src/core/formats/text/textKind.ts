@@ -5,10 +5,10 @@ import type { FileKind } from "@/core/formats/types";
 
 /** One record a line. */
 export const textKind: FileKind = {
-  *read([source], definition) {
+  *read([source], definition, { split }) {
     return (
       source && {
-        tables: [yield* splitText(decodeFile(source.bytes), definition)],
+        tables: [yield* splitText(decodeFile(source.bytes), definition, split)],
       }
     );
   },
