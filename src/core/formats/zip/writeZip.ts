@@ -9,7 +9,7 @@ export type NewZipEntry = {
   modifiedAt?: number;
 };
 
-const STEP = 16_384;
+const STEP = 8192;
 /** Below this, setting up the compressor costs more than it saves. */
 const SMALLEST_COMPRESSED = 1024;
 
