@@ -16,6 +16,13 @@ export const disk = {
     this.fault = () => undefined;
     this.forgotten = new Set();
   },
+  /**
+   * Android deletes a database that fails to open, and iOS starts anew when its
+   * list of keys is spoilt. Neither reports it.
+   */
+  failToOpen() {
+    this.values.clear();
+  },
   /** The process dies after `count` more calls. */
   stopAfter(count) {
     const last = this.calls.length + count;
@@ -74,9 +81,16 @@ export default {
       }
       disk.set(key, text);
       disk.forgotten.delete(key);
+      // iOS now saves its list of keys, without those that it forgot.
+      disk.forgotten.forEach((lost) => disk.values.delete(lost));
     });
   },
 
   removeItem: (key) =>
     perform({ name: "removeItem", key }, () => void disk.values.delete(key)),
+
+  getAllKeys: () =>
+    perform({ name: "getAllKeys", key: "" }, () =>
+      [...disk.values.keys()].filter((key) => !disk.forgotten.has(key)),
+    ),
 };

@@ -1,4 +1,4 @@
-import { parseJson, setAside } from "@/core/storage/readList";
+import { parseJson, setAside } from "@/core/storage/damage";
 import { logAs, logError } from "@/utils/services/logger";
 import type { KeyValueStore } from "@/utils/services/storage/types";
 
@@ -32,7 +32,10 @@ const callForEach = async <Item>(
 };
 
 /** Leftovers cost only room, so a failure here fails nothing. */
-const discard = (keyValueStore: KeyValueStore, keys: readonly string[]) =>
+export const discard = (
+  keyValueStore: KeyValueStore,
+  keys: readonly string[],
+) =>
   callForEach(keys, (key) =>
     keyValueStore.removeItem(key).catch(logAs("remove a stored part")),
   );

@@ -1,12 +1,16 @@
 import { nextStamp } from "@/core/records/identity";
 import {
   commit,
+  discard,
   finishJournal,
   type Journal,
   OutcomeUnknown,
   readJournal,
 } from "@/core/storage/commit";
+import { findSetAside, type SetAsideText } from "@/core/storage/damage";
 import { planWrite, type WritePlan } from "@/core/storage/layout";
+import { findLeftovers } from "@/core/storage/leftovers";
+import { withLongValues } from "@/core/storage/longValues";
 import { readList } from "@/core/storage/readList";
 import type { StoredList, Snapshot } from "@/core/storage/types";
 import { Refusal } from "@/utils/functions/problem";
@@ -26,6 +30,9 @@ export type Transaction = {
   read: <Item>(storedList: StoredList<Item>) => Promise<Snapshot<Item>>;
   /** Stores all of the lists or, if it rejects, none. */
   write: (writes: readonly Write[], pacing?: Pacing) => Promise<void>;
+  findSetAside: () => Promise<SetAsideText[]>;
+  /** Deletes set-aside text, and the parts that no head lists. */
+  removeLeftovers: () => Promise<void>;
 };
 
 const STORAGE_FULL = /\bfull\b|quota|no space|enospc|out of space/i;
@@ -39,14 +46,20 @@ const describeFailure = (error: unknown) =>
   );
 
 /** Lists of records over a key-value store, changed all or nothing. */
-export const createDatabase = (keyValueStore: KeyValueStore) => {
+export const createDatabase = (deviceStore: KeyValueStore) => {
+  const keyValueStore = withLongValues(deviceStore);
   const enqueue = createQueue();
   const snapshots = new Map<string, Snapshot<unknown>>();
   const listeners = new Map<string, (snapshot: Snapshot<unknown>) => void>();
   let journal: Journal | "unknown" | "unreadable" | undefined = "unknown";
   let hasReadFailed = false;
+  let listedKeys: Promise<readonly string[]> | undefined;
+  const wouldLoseUnreadKeys = () =>
+    hasReadFailed && keyValueStore.forgetsUnreadKeys;
 
-  const store = {
+  /** The store as a list is read from it, with the journal's heads in place. */
+  const store: KeyValueStore = {
+    ...keyValueStore,
     getItem: async (key: string) => {
       if (journal === "unreadable") throw new Error("The journal is unread.");
       if (typeof journal === "object" && key in journal) {
@@ -57,7 +70,12 @@ export const createDatabase = (keyValueStore: KeyValueStore) => {
         throw error;
       });
     },
-    setItem: keyValueStore.setItem,
+    setItem: async (key, text) => {
+      if (wouldLoseUnreadKeys()) throw new Refusal({ code: "storageUnread" });
+      await keyValueStore.setItem(key, text);
+    },
+    // Each list that is not stored asks, and Replace reads hundreds of them.
+    keys: () => (listedKeys ??= keyValueStore.keys()),
   };
 
   const publish = (key: string, snapshot: Snapshot<unknown>) => {
@@ -87,9 +105,7 @@ export const createDatabase = (keyValueStore: KeyValueStore) => {
     }[] = [];
     for (const { storedList, records, isForced } of writes) {
       const current = await read(storedList);
-      const isUnsafe =
-        current.health === "unreadable" ||
-        (hasReadFailed && keyValueStore.forgetsUnreadKeys);
+      const isUnsafe = current.health === "unreadable" || wouldLoseUnreadKeys();
       if (isUnsafe && !isForced) throw new Refusal({ code: "storageUnread" });
       const work = planWrite(storedList.key, current, records, nextStamp());
       const plan = await runPaced(work, pacing);
@@ -125,6 +141,11 @@ export const createDatabase = (keyValueStore: KeyValueStore) => {
     keyValueStore.sharing?.announceChange();
   };
 
+  const removeLeftovers = async () => {
+    listedKeys = undefined;
+    await discard(keyValueStore, await findLeftovers(store));
+  };
+
   /** Runs a job with the storage to itself. */
   const transact = <Result>(
     job: (transaction: Transaction) => Promise<Result>,
@@ -136,7 +157,13 @@ export const createDatabase = (keyValueStore: KeyValueStore) => {
           return "unreadable" as const;
         });
       }
-      return job({ read, write });
+      listedKeys = undefined;
+      return job({
+        read,
+        write,
+        findSetAside: () => findSetAside(store),
+        removeLeftovers,
+      });
     };
     return enqueue(() => keyValueStore.sharing?.exclusively(run) ?? run());
   };

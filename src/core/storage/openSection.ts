@@ -15,7 +15,8 @@ const orderList = (name: string): StoredList<string> => ({
   isRecord: (value) => typeof value === "string",
 });
 
-const newestOfEach = <Item extends StoredRecord>(
+/** Salvaged parts may hold several versions of a record. */
+export const newestOfEach = <Item extends StoredRecord>(
   records: readonly Item[],
   { uniqueKeyOf }: RecordRules<Item>,
 ): Item[] => {
@@ -32,7 +33,7 @@ export const openSection = async <Item extends StoredRecord>(
   storedList: StoredList<Item>,
   rules: RecordRules<Item>,
 ): Promise<boolean> => {
-  const { records, health } = await read(storedList);
+  const { records, head, health } = await read(storedList);
   if (health === "unreadable") return false;
 
   const writes: Write[] = [];
@@ -45,7 +46,12 @@ export const openSection = async <Item extends StoredRecord>(
       writes.push({ storedList: order, records: [collationLocale()] });
     }
   }
-  if (health !== "sound" || (needsSorting && records.length > 0)) {
+  // An empty section is stored too, so that one that is missing was lost.
+  if (
+    health !== "sound" ||
+    head === null ||
+    (needsSorting && records.length > 0)
+  ) {
     const whole =
       health === "salvaged" ? newestOfEach(records, rules) : records;
     writes.push({

@@ -17,12 +17,12 @@ export type Snapshot<Item> = {
   /** The text under the list's own key. */
   head: string | null;
   parts: readonly Part<Item>[];
-  /** The part numbers that the head lists, readable or not. */
+  /** The numbers of its parts, readable or not. */
   listed: readonly number[];
   /**
-   * "damaged": bad JSON was set aside, and `records` is the rest.
-   * "salvaged": the head was bad, so `records` may be unordered and repeat.
-   * "unreadable": a read failed, so `records` may be incomplete.
+   * "damaged": bad JSON was set aside or a part is gone, and `records` is the rest.
+   * "salvaged": parts were found that the head lacks, so `records` may be unordered and repeat.
+   * "unreadable": a read failed, so `records` may also be incomplete.
    */
   health: "sound" | "damaged" | "salvaged" | "unreadable";
 };

@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { Platform } from "react-native";
 import { createDatabase } from "@/core/storage/createDatabase";
 import { keyValueStore } from "@/utils/services/storage/keyValueStore";
+import inPieces from "../../fixtures/release-1.1/storage-in-pieces.json";
 import { disk } from "../../standIns/asyncStorage";
 
 const listNamed = (key) => ({
@@ -32,7 +33,10 @@ const launch = () => {
         ),
       ),
     replace: (records) =>
-      transact(({ write }) => write([{ storedList, records, isForced: true }])),
+      transact(async ({ write, removeLeftovers }) => {
+        await write([{ storedList, records, isForced: true }]);
+        await removeLeftovers();
+      }),
   };
 };
 
@@ -174,12 +178,47 @@ describe("bad JSON", () => {
     expect(disk.get("first-corrupt")).toBe("[{cut");
   });
 
-  test("in the list of parts costs no record", async () => {
+  test.each([
+    '{"version":1,"par',
+    '["version":1,"parts":[0,1]}',
+    "",
+    '{"version":1,"parts":[0,1,2,9]}',
+    '{"version":1,"parts":[0,1,2,2]}',
+    null,
+  ])("%j as the list of parts costs no record", async (head) => {
     await launch().write(items(20));
-    disk.set("first", '{"version":1,"par');
+    if (head === null) disk.values.delete("first");
+    else disk.set("first", head);
     const { records, health } = await launch().read();
     expect(health).toBe("salvaged");
     expect(idsOf(records)).toEqual(idsOf(items(20)));
+  });
+
+  test("gives every record that is whole, wherever it is cut off", () => {
+    const text = fc.string({
+      unit: fc.constantFrom(...'{}[]",:\\a', '{"id":"x"}'),
+    });
+    return fc.assert(
+      fc.asyncProperty(
+        fc.array(text, { minLength: 1 }),
+        fc.nat(),
+        async (texts, at) => {
+          const stored = texts.map((text, id) => ({
+            id: String(id),
+            text,
+            tags: [text],
+          }));
+          const json = JSON.stringify(stored);
+          const cut = json.slice(0, at % json.length);
+          disk.reset();
+          disk.set("first", cut);
+          expect((await launch().read()).records).toEqual(
+            stored.filter((record) => cut.includes(JSON.stringify(record))),
+          );
+        },
+      ),
+      { seed: 20270107, numRuns: 200 },
+    );
   });
 
   test("that cannot be set aside is not written over", async () => {
@@ -191,7 +230,85 @@ describe("bad JSON", () => {
   });
 });
 
+test("a part that is gone costs only that part, and the list can be changed", async () => {
+  await launch().write(items(20));
+  disk.values.delete("first.0");
+  const app = launch();
+  const { records, health } = await app.read();
+  expect(health).toBe("damaged");
+  await app.write(records);
+  expect(await storedIds(launch(), 1)).toEqual([idsOf(items(20)).slice(5)]);
+});
+
+test("Replace removes set-aside text and unlisted parts, and nothing else", async () => {
+  await launch().write(items(20), items(6, "other"));
+  for (const key of ["first", "third-corrupt-2", "second.9", "second.0+0"])
+    disk.set(key, "old");
+  await launch().replace([]);
+  expect([...disk.values.keys()].sort()).toEqual([
+    "first",
+    "second",
+    "second.0",
+    "second.1",
+  ]);
+});
+
+describe("a record too large for one value", () => {
+  const huge = (id) => [{ id, text: "猫😀".repeat(200_000) }];
+
+  test("is stored whole or not at all, and leaves nothing when it goes", async () => {
+    for (let count = 0, isSaved = false; !isSaved; count++) {
+      disk.reset();
+      const app = launch();
+      await app.write(huge("old"));
+      disk.stopAfter(count);
+      isSaved = await succeeds(app.write(huge("new")));
+      expect((await launch().read()).records).toEqual(
+        huge(isSaved ? "new" : "old"),
+      );
+    }
+    await launch().replace(huge("restored"));
+    expect(await storedIds(launch(), 1)).toEqual([["restored"]]);
+    await launch().write([]);
+    expect([...disk.values.keys()]).toEqual(["first"]);
+  });
+
+  test("is set aside if a piece is gone, not shortened", async () => {
+    await launch().write(huge("old"));
+    disk.values.delete("first.0+1");
+    expect(await launch().read()).toMatchObject({
+      records: [],
+      health: "damaged",
+    });
+  });
+
+  test("opens as release 1.1 stored it", async () => {
+    Object.entries(inPieces).forEach(([key, text]) => disk.set(key, text));
+    expect(await launch().read(listNamed("todos"))).toMatchObject({
+      records: [{ title: "Read", notes: "the first piece and the second" }],
+      health: "sound",
+    });
+  });
+});
+
 describe("a failed read", () => {
+  test("of the list of parts still gives the parts' records", async () => {
+    await launch().write(items(20));
+    const app = launch();
+    disk.failWhen(({ key }) => key === "first");
+    expect(idsOf((await app.read()).records)).toEqual(idsOf(items(20)));
+  });
+
+  test("is not made lasting by setting other text aside", async () => {
+    await launch().write(items(1));
+    disk.set("second", "[{cut");
+    const app = launch();
+    disk.failWhen(({ key }) => key === "first");
+    await app.read();
+    await app.read(storedLists[1]);
+    expect(await storedIds(launch(), 1)).toEqual([["old0"]]);
+  });
+
   test.each(["journal", "first", "first.1"])(
     "of %s is not written over",
     async (failing) => {
