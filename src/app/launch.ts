@@ -2,9 +2,16 @@ import { keepDeviceInStep } from "@/app/keepInStep";
 import { database } from "@/common/services/database";
 import { readSettings } from "@/common/services/settings";
 import type { StoredRecord } from "@/core/records/types";
+import { offerLostRecords } from "@/features/Backup/services/lostRecords";
+import {
+  claimSafetyCopy,
+  keepSafetyCopy,
+} from "@/features/Backup/services/safetyCopy";
 import { SECTIONS } from "@/features/Backup/services/sections";
+import { lookForSetAside } from "@/features/Backup/services/setAside";
 import { tell } from "@/utils/services/feedback";
 import { files } from "@/utils/services/files/files";
+import { logAs } from "@/utils/services/logger";
 import { keyValueStore } from "@/utils/services/storage/keyValueStore";
 import { t } from "@/utils/translates/i18n";
 
@@ -16,9 +23,14 @@ const readAgain = () =>
     })
     .then(readSettings);
 
-/** Loads what is stored and keeps reminders and the calendar in step with it. */
+/** Loads what is stored and keeps reminders, the calendar and the safety copy in step with it. */
 export const launch = async (): Promise<() => void> => {
+  await keyValueStore.checkAccess?.().catch((error: unknown) => {
+    void tell(t("storage.blockedTitle"), t("storage.blocked"));
+    throw error;
+  });
   await database.reset();
+  await claimSafetyCopy();
   for (const section of Object.values(SECTIONS)) {
     const name = t(`${section.definition.name}.title`);
     if (await section.open())
@@ -30,5 +42,8 @@ export const launch = async (): Promise<() => void> => {
   await readSettings();
   files.clearShared();
   keyValueStore.sharing?.onChange(readAgain);
-  return keepDeviceInStep();
+  const stops = [await keepDeviceInStep(), keepSafetyCopy()];
+  void lookForSetAside();
+  void offerLostRecords().catch(logAs("read the safety copy"));
+  return () => stops.forEach((stop) => stop());
 };

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { disk } from "../standIns/asyncStorage";
 import { picker } from "../standIns/documentPicker";
-import { drive } from "../standIns/fileSystem";
 import { add, fill, launch, restart, tap } from "./app";
+import { savedFiles } from "./backups";
 
 test("a backup saved to a folder restores every section on a wiped phone", async () => {
   const sections = [
@@ -18,7 +18,7 @@ test("a backup saved to a folder restores every section on a wiped phone", async
   }
   await tap("Settings", "tab");
   await tap("Full backup");
-  const [backup] = drive.files.values();
+  const [backup] = Object.values(savedFiles());
 
   disk.reset();
   await restart();

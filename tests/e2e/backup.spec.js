@@ -1,4 +1,5 @@
-const { expect, table, test } = require("./app");
+const { mkdir, writeFile } = require("node:fs/promises");
+const { App, expect, table, test } = require("./app");
 
 const SECTIONS = [
   ["Dictionary", ["apple", "fruit #food", "Plants"], "Keys: 1"],
@@ -59,4 +60,51 @@ test("a file that is no backup changes nothing", async ({ app }) => {
   await app.expectText("Not a valid backup file");
   await app.open();
   await app.expectRows({ apple: "fruit" });
+});
+
+test.describe("where downloads are blocked", () => {
+  test.use({ acceptDownloads: false });
+
+  test("a backup does not count unless the user kept it", async ({
+    app,
+    page,
+  }) => {
+    await app.goTo("Settings");
+    const [download] = await Promise.all([
+      page.waitForEvent("download"),
+      app.tap("Full backup"),
+    ]);
+    expect(await download.failure()).not.toBeNull();
+    await app.expectText("Did you keep the backup?");
+    await expect(app.text(/^No backup yet/)).toBeVisible();
+    await app.tap("Yes, I kept it");
+    await expect(app.text(/^Last backup/)).toBeVisible();
+  });
+});
+
+test("a browser that blocks site data is named as the cause", async ({
+  playwright,
+  launchOptions,
+}, { outputDir }) => {
+  const blocked = {
+    profile: { default_content_setting_values: { cookies: 2 } },
+  };
+  await mkdir(`${outputDir}/profile/Default`, { recursive: true });
+  await writeFile(
+    `${outputDir}/profile/Default/Preferences`,
+    JSON.stringify(blocked),
+  );
+  // Playwright's headless shell has no such settings; the channel is its full Chromium.
+  const context = await playwright.chromium.launchPersistentContext(
+    `${outputDir}/profile`,
+    { ...launchOptions, channel: "chromium" },
+  );
+  const app = new App(await context.newPage());
+  await app.page.goto("/");
+  await expect(app.text("The browser blocks this app’s storage")).toBeVisible({
+    timeout: 20_000,
+  });
+  await app.answer("OK");
+  await expect(app.button("Try again")).toBeVisible();
+  await context.close();
 });

@@ -16,12 +16,18 @@ export const drive = {
     /** A write is cut off here without an error, as some providers do. */
     this.longestWrite = Infinity;
     this.isFull = false;
+    /** The process dies after this many more changes, halfway through a write. */
+    this.changesLeft = Infinity;
   },
   textOf(uri) {
     return this.files.get(uri).toString("utf8");
   },
 };
 drive.reset();
+
+const change = () => {
+  if (drive.changesLeft-- <= 0) throw new Error("The process was killed");
+};
 
 const parentOf = (uri) => uri.slice(0, uri.lastIndexOf("/"));
 
@@ -74,6 +80,15 @@ export class File extends Entry {
   async write(content) {
     // Nothing is there yet for a caller that does not wait.
     await Promise.resolve();
+    if (this.uri.startsWith("file:")) {
+      // Neither platform writes atomically.
+      change();
+      drive.files.set(
+        this.uri,
+        Buffer.from(content).subarray(0, content.length / 2),
+      );
+      change();
+    }
     if (drive.isFull) throw new Error("ENOSPC: no space left on device");
     const bytes = Buffer.from(content).subarray(0, drive.longestWrite);
     const keepsTail =
@@ -88,7 +103,16 @@ export class File extends Entry {
     return new Uint8Array(drive.files.get(this.uri));
   }
 
+  rename(name) {
+    const renamed = new File(parentOf(this.uri), name);
+    if (renamed.exists) throw new Error("The file already exists");
+    const bytes = drive.files.get(this.uri);
+    this.delete();
+    drive.files.set((this.uri = renamed.uri), bytes);
+  }
+
   delete() {
+    change();
     if (!drive.files.delete(this.uri)) throw new Error("No such file");
   }
 }

@@ -1,11 +1,12 @@
 import * as z from "zod/mini";
 import { isStoredRecord } from "@/core/records/record";
+import { parseTags } from "@/core/records/tags";
 import {
+  anyLength,
   checkedCategory,
   checkedText,
   recordId,
   recordTimes,
-  tagList,
 } from "@/core/sections/schemaParts";
 import { checkLength } from "@/utils/functions/text";
 
@@ -16,14 +17,19 @@ export const entryChecks = {
   category: (text: string) => checkLength("category", text, 200),
 };
 
-export const entrySchema = z.object({
-  id: recordId,
-  key: checkedText(entryChecks.key),
-  value: checkedText(entryChecks.value),
-  category: checkedCategory(entryChecks.category),
-  tags: tagList,
-  ...recordTimes,
-});
+export const entrySchema = z.pipe(
+  z.object({
+    id: recordId,
+    key: checkedText(entryChecks.key),
+    value: checkedText(entryChecks.value),
+    // The backup format sets no limit here.
+    category: checkedCategory(anyLength),
+    ...recordTimes,
+  }),
+  z.transform((entry) =>
+    Object.assign(entry, { tags: parseTags(entry.value) }),
+  ),
+);
 
 export type DictEntry = z.output<typeof entrySchema>;
 

@@ -1,11 +1,12 @@
 import * as z from "zod/mini";
 import { isStoredRecord } from "@/core/records/record";
+import { parseTags } from "@/core/records/tags";
 import {
   checkedText,
   outsideId,
   recordId,
   recordTimes,
-  tagList,
+  requiredText,
 } from "@/core/sections/schemaParts";
 import { checkDay } from "@/utils/functions/dates";
 import { checkLength } from "@/utils/functions/text";
@@ -16,14 +17,18 @@ export const memoryChecks = {
   text: (text: string) => checkLength("text", text, 10_000, true),
 };
 
-export const memorySchema = z.object({
-  id: recordId,
-  date: checkedText(memoryChecks.date),
-  text: checkedText(memoryChecks.text),
-  tags: tagList,
-  calendarEventId: outsideId,
-  ...recordTimes,
-});
+export const memorySchema = z.pipe(
+  z.object({
+    id: recordId,
+    date: checkedText(memoryChecks.date),
+    text: requiredText(memoryChecks.text),
+    calendarEventId: outsideId,
+    ...recordTimes,
+  }),
+  z.transform((memory) =>
+    Object.assign(memory, { tags: parseTags(memory.text) }),
+  ),
+);
 
 export type Memory = z.output<typeof memorySchema>;
 

@@ -1,33 +1,44 @@
 import * as z from "zod/mini";
+import { DEFAULT_CATEGORY } from "@/utils/constants/limits";
+import { toStoredTime } from "@/utils/functions/isoTime";
 import type { Problem } from "@/utils/functions/problem";
 import { cleanAndTrim, cleanText } from "@/utils/functions/text";
 
 type Check = (text: string) => Problem | undefined;
 
-/** A text field, cleaned as it would be stored and then held to its limits. */
+export const anyLength: Check = () => undefined;
+
+/**
+ * A text field, cleaned as it would be stored and then held to its limits.
+ * The issue of a failed check has the problem as its `params`.
+ */
 export const checkedText = (check: Check, clean = cleanAndTrim) =>
-  z.string().check(
-    z.overwrite(clean),
-    z.refine((value) => !check(value)),
-  );
+  z.string().check((field) => {
+    const input = (field.value = clean(field.value));
+    const params = check(input);
+    if (params) field.issues.push({ code: "custom", input, params });
+  });
+
+/** A text of nothing but spaces stays as it is, since it may not be empty. */
+export const requiredText = (check: Check) =>
+  checkedText(check, (text) => cleanAndTrim(text) || cleanText(text));
 
 export const checkedCategory = (check: Check) =>
-  checkedText(check).check(z.minLength(1));
-
-// Times are compared as text, so they all take the form that the app writes.
-const APP_INSTANT_LENGTH = "2000-01-01T00:00:00.000Z".length;
-export const instant = z.iso
-  .datetime({ offset: true, abort: true })
-  .check(
-    z.overwrite((value) =>
-      value.length === APP_INSTANT_LENGTH
-        ? value
-        : (new Date(value).toJSON() ?? value),
-    ),
+  z._default(
+    checkedText(check, (text) => cleanAndTrim(text) || DEFAULT_CATEGORY),
+    DEFAULT_CATEGORY,
   );
-export const recordId = z.string().check(z.minLength(1), z.maxLength(200));
-export const outsideId = z.nullable(z.string().check(z.maxLength(500)));
-export const tagList = z.array(z.string().check(z.overwrite(cleanText)));
+
+export const instant = checkedText(
+  (time) => (time ? undefined : { code: "badField" }),
+  toStoredTime,
+);
+export const recordId = z.string().check(z.minLength(1));
+
+export const orNull = <Schema extends z.ZodMiniType>(schema: Schema) =>
+  z._default(z.nullable(schema), null);
+export const outsideId = orNull(z.string());
+
 export const recordTimes = {
   createdAt: instant,
   updatedAt: instant,

@@ -2,14 +2,17 @@ import * as z from "zod/mini";
 import { isStoredRecord } from "@/core/records/record";
 import type { Fields } from "@/core/records/types";
 import {
+  anyLength,
   checkedText,
   instant,
+  orNull,
   outsideId,
   recordId,
   recordTimes,
+  requiredText,
 } from "@/core/sections/schemaParts";
 import type { Target } from "@/core/sections/types";
-import { localDay } from "@/utils/functions/dates";
+import { compareInstants, localDay } from "@/utils/functions/dates";
 import { checkLength } from "@/utils/functions/text";
 
 export const REMINDER_OFFSETS = [0, 10, 30, 60, 120] as const;
@@ -18,19 +21,19 @@ export type ReminderOffset = (typeof REMINDER_OFFSETS)[number] | null;
 /** Each field's limits, for the editor, imports and backups alike. */
 export const todoChecks = {
   title: (text: string) => checkLength("title", text, 500, true),
-  notes: (text: string) => checkLength("notes", text, 20_000),
+  notes: anyLength,
 };
 
 export const todoSchema = z.object({
   id: recordId,
-  title: checkedText(todoChecks.title),
+  title: requiredText(todoChecks.title),
   notes: checkedText(todoChecks.notes),
   due: instant,
-  reminderOffsetMin: z.nullable(z.literal(REMINDER_OFFSETS)),
+  reminderOffsetMin: orNull(z.literal(REMINDER_OFFSETS)),
   notificationId: outsideId,
   calendarEventId: outsideId,
   status: z.enum(["open", "done"]),
-  doneAt: z.nullable(instant),
+  doneAt: orNull(instant),
   ...recordTimes,
 });
 
@@ -87,7 +90,7 @@ export const withHeadings = (
   let last: TodoGroup | undefined;
   const groupOf = ({ status, due }: Todo): TodoGroup => {
     if (status === "done") return "done";
-    if (due < present) return "overdue";
+    if (compareInstants(due, present) < 0) return "overdue";
     const isToday = last !== "upcoming" && localDay(new Date(due)) === today;
     return isToday ? "today" : "upcoming";
   };

@@ -1,4 +1,7 @@
+import sumBy from "lodash/sumBy";
 import * as z from "zod/mini";
+import { joinEqualKeys } from "@/core/formats/backup/joinEqualKeys";
+import { firstProblem, readRecords } from "@/core/formats/backup/readRecords";
 import type { StoredRecord } from "@/core/records/types";
 import { dictionaryDefinition } from "@/core/sections/dictionaryDefinition";
 import type { DictEntry } from "@/core/sections/entry";
@@ -9,9 +12,9 @@ import { notesDefinition } from "@/core/sections/notesDefinition";
 import { instant } from "@/core/sections/schemaParts";
 import type { Todo } from "@/core/sections/todo";
 import { todosDefinition } from "@/core/sections/todosDefinition";
-import type { SectionDefinition } from "@/core/sections/types";
+import { MAX_BACKUP_MEGABYTES, MEGABYTE } from "@/utils/constants/limits";
 import { Refusal } from "@/utils/functions/problem";
-import { each, mapEach, type Work } from "@/utils/functions/work";
+import { each, type Work } from "@/utils/functions/work";
 
 export type AllRecords = {
   dictionary: readonly DictEntry[];
@@ -25,7 +28,25 @@ export type Backup = AllRecords & { exportedAt: string };
 const HEADER = { format: "pk-backup", version: 1 } as const;
 const SECTIONS = ["dictionary", "memories", "todos", "notes"] as const;
 
-/** The backup's JSON, with one record a line. */
+export const countRecords = (records: AllRecords): number =>
+  sumBy(SECTIONS, (name) => records[name].length);
+
+function* checkSize(pieces: readonly string[]): Work<void> {
+  let room = MAX_BACKUP_MEGABYTES * MEGABYTE;
+  // A code unit takes at most three bytes.
+  if (3 * sumBy(pieces, "length") <= room) return;
+  const encoder = new TextEncoder();
+  yield* each(pieces, (piece) => {
+    room -= encoder.encode(piece).length;
+    if (room < 0)
+      throw new Refusal({
+        code: "backupTooLarge",
+        limit: MAX_BACKUP_MEGABYTES,
+      });
+  });
+}
+
+/** The backup's JSON, with one record a line. Refuses one too large to restore. */
 export function* writeBackup(backup: Backup): Work<string> {
   const { exportedAt } = backup;
   const pieces = [JSON.stringify({ ...HEADER, exportedAt }).slice(0, -1)];
@@ -38,8 +59,10 @@ export function* writeBackup(backup: Backup): Work<string> {
     });
     pieces.push("\n]");
   }
+  pieces.push("}\n");
+  yield* checkSize(pieces);
   // Joined once, since each copy of a large backup holds the screen.
-  return pieces.concat("}\n").join("");
+  return pieces.join("");
 }
 
 const list = z.custom<unknown[]>(Array.isArray);
@@ -53,35 +76,37 @@ const envelope = z.object({
   notes: list,
 });
 
-function* readRecords<Item extends StoredRecord>(
-  values: unknown[],
-  { schema, uniqueKeyOf = (record) => record.id }: SectionDefinition<Item>,
-): Work<Item[]> {
-  const ids = new Set<string>();
-  const keys = new Set<string>();
-  return yield* mapEach(values, (value, index) => {
-    const record = schema.parse(value);
-    const distinct = Math.min(
-      ids.add(record.id).size,
-      keys.add(uniqueKeyOf(record)).size,
-    );
-    if (distinct <= index) throw new Error("A record stands twice.");
-    return record;
-  });
-}
-
-/** Validates the whole file. Anything but a sound backup is refused. */
-export function* readBackup(json: string): Work<Backup> {
+const parseFile = (json: string): unknown => {
   try {
-    const file = envelope.parse(JSON.parse(json));
-    return {
-      exportedAt: file.exportedAt,
-      dictionary: yield* readRecords(file.dictionary, dictionaryDefinition),
-      memories: yield* readRecords(file.memories, memoriesDefinition),
-      todos: yield* readRecords(file.todos, todosDefinition),
-      notes: yield* readRecords(file.notes, notesDefinition),
-    };
+    return JSON.parse(json);
   } catch (cause) {
-    throw new Refusal({ code: "notABackup" }, { cause });
+    const code = json.includes(`"${HEADER.format}"`)
+      ? "backupCutOff"
+      : "notABackup";
+    throw new Refusal({ code }, { cause });
   }
+};
+
+const readEnvelope = (json: string) => {
+  const value = parseFile(json);
+  const { format, version } = (value ?? {}) as Record<string, unknown>;
+  if (format !== HEADER.format) throw new Refusal({ code: "notABackup" });
+  if (Number(version) > HEADER.version)
+    throw new Refusal({ code: "laterBackup" });
+  const { data, error: cause } = envelope.safeParse(value);
+  if (cause) throw new Refusal(firstProblem(cause), { cause });
+  return data;
+};
+
+/** Validates the whole file. Anything but a sound backup is refused, with its cause. */
+export function* readBackup(json: string): Work<Backup> {
+  const file = readEnvelope(json);
+  const entries = yield* readRecords(file.dictionary, dictionaryDefinition);
+  return {
+    exportedAt: file.exportedAt,
+    dictionary: yield* joinEqualKeys(entries),
+    memories: yield* readRecords(file.memories, memoriesDefinition),
+    todos: yield* readRecords(file.todos, todosDefinition),
+    notes: yield* readRecords(file.notes, notesDefinition),
+  };
 }

@@ -1,22 +1,18 @@
 import range from "lodash/range";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
-import { ActionButton } from "@/common/components/ActionButton";
 import { Pills } from "@/common/components/Pills";
 import { ReminderWarning } from "@/common/components/ReminderWarning";
 import { SwitchRow } from "@/common/components/SwitchRow";
 import { changeSettings, useSettings } from "@/common/services/settings";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import { MakeBackup } from "@/features/Backup/components/MakeBackup";
+import { Recovery } from "@/features/Backup/components/Recovery";
 import { RestoreActions } from "@/features/Backup/components/RestoreActions";
-import {
-  BACKUP_REMINDER_ID,
-  makeBackup,
-} from "@/features/Backup/services/backup";
+import { BACKUP_REMINDER_ID } from "@/features/Backup/services/backup";
 import { localDayAndTime } from "@/utils/functions/dates";
 import { reportFailure } from "@/utils/services/feedback";
-import { files } from "@/utils/services/files/files";
 
 const DAYS = range(1, 29).map((value) => ({ value, label: String(value) }));
 
@@ -25,11 +21,6 @@ export const BackupCard = () => {
   const { t } = useTranslation();
   const base = useBaseStyles();
   const { lastBackupAt, backupReminderOn, backupDay } = useSettings();
-  const [isBusy, setIsBusy] = useState(false);
-  const whileBusy = (job: Promise<void>) => {
-    setIsBusy(true);
-    void job.finally(() => setIsBusy(false));
-  };
   const handleReminder = (isOn: boolean) =>
     reportFailure(
       changeSettings({
@@ -47,23 +38,9 @@ export const BackupCard = () => {
           ? t("backup.last", { when: localDayAndTime(lastBackupAt) })
           : t("backup.never")}
       </Text>
-      <ActionButton
-        mode="contained"
-        label={t("backup.make")}
-        isDisabled={isBusy}
-        onPress={() =>
-          whileBusy(makeBackup(files.saveToFolder ? "folder" : "share"))
-        }
-      />
-      {files.saveToFolder && (
-        <ActionButton
-          mode="outlined"
-          label={t("backup.share")}
-          isDisabled={isBusy}
-          onPress={() => whileBusy(makeBackup("share"))}
-        />
-      )}
+      <MakeBackup />
       <RestoreActions />
+      <Recovery />
       <SwitchRow
         label={t("backup.reminder")}
         hint={t("backup.reminderHint", { day: backupDay })}

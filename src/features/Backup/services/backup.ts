@@ -1,8 +1,10 @@
-import { database } from "@/common/services/database";
 import { changeSettings, type Settings } from "@/common/services/settings";
-import { writeBackup } from "@/core/formats/backup/backupFile";
-import { readWhole, SECTIONS } from "@/features/Backup/services/sections";
+import { type Backup, writeBackup } from "@/core/formats/backup/backupFile";
+import { gatherBackup } from "@/features/Backup/services/sections";
+import { useSetAside } from "@/features/Backup/services/setAside";
+import { sendExport } from "@/features/Transfer/services/exportRecords";
 import { datedFileName } from "@/utils/functions/fileNames";
+import type { SectionName } from "@/utils/functions/problem";
 import { ask, reportFailure, showToast } from "@/utils/services/feedback";
 import { type Destination, handOver } from "@/utils/services/files/handOver";
 import type { OutgoingFile } from "@/utils/services/files/types";
@@ -12,39 +14,57 @@ import { t } from "@/utils/translates/i18n";
 
 export const BACKUP_REMINDER_ID = "backup";
 
-const createBackup = async (exportedAt: string): Promise<OutgoingFile> => {
-  const records = await database.transact(async (transaction) => ({
-    dictionary: await readWhole(transaction, SECTIONS.dictionary),
-    memories: await readWhole(transaction, SECTIONS.memories),
-    todos: await readWhole(transaction, SECTIONS.todos),
-    notes: await readWhole(transaction, SECTIONS.notes),
-  }));
-  return {
-    name: datedFileName("backup", "json", new Date(exportedAt)),
-    content: await runPaced(writeBackup({ ...records, exportedAt })),
-    mimeType: "application/json",
-  };
+const toFile = async (backup: Backup, kind: string): Promise<OutgoingFile> => ({
+  name: datedFileName(kind, "json", new Date(backup.exportedAt)),
+  content: await runPaced(writeBackup(backup)),
+  mimeType: "application/json",
+});
+
+/** Says what would be missing first. It never counts as the last backup. */
+const makePartialBackup = async (
+  backup: Backup,
+  unread: SectionName[],
+  destination: Destination,
+) => {
+  const isWanted = await ask({
+    title: t("backup.partialQuestion"),
+    detail: unread
+      .map((name) =>
+        t("backup.partialDetail", {
+          section: t(`${name}.title`),
+          total: backup[name].length,
+        }),
+      )
+      .join("\n"),
+    confirmLabel: t("action.continue"),
+  });
+  if (isWanted) await sendExport(toFile(backup, "partial-backup"), destination);
 };
 
-const askIfKept = () =>
-  ask({
-    title: t("backup.keptQuestion"),
-    detail: t("backup.keptDetail"),
-    confirmLabel: t("backup.keptYes"),
-    cancelLabel: t("backup.keptNo"),
+/** Counts a backup as made, once it is known to be kept. */
+export const countBackup = async (exportedAt: string): Promise<void> => {
+  showToast({
+    message: t("backup.done"),
+    detail: useSetAside.getState().hasText
+      ? t("setAside.notInBackup")
+      : undefined,
   });
+  await reportFailure(changeSettings({ lastBackupAt: exportedAt }));
+};
 
-/** Hands over a backup, and counts it as made once it is known to be kept. */
-export const makeBackup = async (destination: Destination): Promise<void> => {
-  const exportedAt = new Date().toISOString();
+/** Hands over a backup. Resolves to its time if only the user can tell whether it was kept. */
+export const makeBackup = async (
+  destination: Destination,
+): Promise<string | void> => {
+  const { backup, unread } = await gatherBackup();
+  if (unread.length > 0) return makePartialBackup(backup, unread, destination);
   const sent = await handOver(
-    createBackup(exportedAt),
+    toFile(backup, "backup"),
     destination,
     t("backup.failed"),
   );
-  if (!sent || (sent.how === "offered" && !(await askIfKept()))) return;
-  showToast({ message: t("backup.done") });
-  await reportFailure(changeSettings({ lastBackupAt: exportedAt }));
+  if (sent?.how === "offered") return backup.exportedAt;
+  if (sent) await countBackup(backup.exportedAt);
 };
 
 export const backupReminders = (settings: Settings): Reminder[] =>

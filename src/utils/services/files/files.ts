@@ -4,6 +4,7 @@ import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 import { unusedFileName } from "@/utils/functions/fileNames";
 import { Refusal } from "@/utils/functions/problem";
+import { privateFolder } from "@/utils/services/files/privateFolder";
 import type { FileService } from "@/utils/services/files/types";
 import { logError } from "@/utils/services/logger";
 
@@ -59,7 +60,6 @@ export const files: FileService = {
     );
     await file.write(content);
     await shareAsync(file.uri, { mimeType });
-    return "offered";
   },
 
   saveToFolder: async ({ name, content, mimeType }) => {
@@ -88,4 +88,5 @@ export const files: FileService = {
   },
 
   clearShared: () => tidy(sharedFolder()),
+  privateFolder,
 };

@@ -48,7 +48,6 @@ export const files: FileService = {
     link.download = name;
     link.click();
     setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_MS);
-    return "downloaded";
   },
 
   clearShared: () => undefined,

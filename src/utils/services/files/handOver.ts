@@ -5,9 +5,14 @@ import { Cancelled } from "@/utils/services/pacing";
 
 export type Destination = "share" | "folder";
 
-/** "offered": the share dialog cannot tell whether the user kept the file. */
+/** Saving to a folder is confirmed, so it comes first where there is one. */
+export const surestDestination: Destination = files.saveToFolder
+  ? "folder"
+  : "share";
+
+/** "offered": shared or downloaded, so nothing tells whether it was kept. */
 export type HandedOver = {
-  how: "saved" | "downloaded" | "offered";
+  how: "saved" | "offered";
   name: string;
 };
 
@@ -22,8 +27,10 @@ export const handOver = async (
 ): Promise<HandedOver | undefined> => {
   try {
     const file = await pending;
-    if (destination === "share")
-      return { how: await files.share(file), name: file.name };
+    if (destination === "share") {
+      await files.share(file);
+      return { how: "offered", name: file.name };
+    }
     const name = await files.saveToFolder?.(file);
     return name ? { how: "saved", name } : undefined;
   } catch (error) {
