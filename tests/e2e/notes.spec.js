@@ -1,4 +1,5 @@
 const { expect, table, test } = require("./app");
+const { filesIn, zipOf } = require("../fixtures/noteArchives");
 
 test.beforeEach(({ app }) => app.goTo("Notes"));
 
@@ -76,4 +77,57 @@ test("notes are filed by category, and found by title, body or category", async 
   await app.search("");
   await app.choose("Home · 1");
   await app.expectKeys(["Shopping"]);
+});
+
+test("Markdown files that were edited, renamed and moved update their own notes", async ({
+  app,
+}) => {
+  await app.importText(
+    table(
+      ["Home", "List", "eggs\\nmilk\\ntea"],
+      ["Home", "Why?", "because"],
+      ["Work", "Plan", "ship"],
+    ),
+  );
+  const { name, bytes } = await app.exportFile("Markdown files");
+  const files = filesIn(bytes);
+  await app.edit("List", { Body: "eggs\nmilk\nrice" });
+
+  const archive = zipOf({
+    "notes/Home/List.md": files["Home/List.md"].replace("eggs", "figs"),
+    "notes/Home/Reasons.md": files["Home/Why.md"],
+    "notes/Later/Plan.md": files["Work/Plan.md"],
+    "__MACOSX/notes/Home/._List.md": "fork",
+  });
+  await app.preview(archive, name);
+  await app.expectSummary(0, 3, 0);
+  await app.confirm();
+  await app.expectText("Notes: 3");
+
+  await app.preview(archive, name);
+  await app.expectText(/^0 new/);
+  await app.answer("Cancel");
+  await expect(app.row("Reasons")).toContainText("because");
+  await app.row("List").tap();
+  await expect(app.field("Body")).toHaveValue("figs\nmilk\nrice");
+  await app.tap("Back");
+  await app.choose("Later · 1");
+  await app.expectKeys(["Plan"]);
+});
+
+test("a Takeout archive is named, with what is left out of it", async ({
+  app,
+}) => {
+  const userEditedTimestampUsec = Date.parse("2020-09-13T12:00Z") * 1000;
+  const note = { title: "Vet", textContent: "call", userEditedTimestampUsec };
+  const archive = zipOf({
+    "Takeout/Keep/Vet.json": note,
+    "Takeout/Keep/Old.json": { ...note, isTrashed: true },
+    "Takeout/Keep/cat.png": "picture",
+  });
+  await app.preview(archive, "takeout.zip");
+  await app.expectText("Source: Google Keep");
+  await app.expectText("Left out: 1 trashed note, 1 attachment.");
+  await app.confirm();
+  await expect(app.row("Vet")).toContainText("2020-09-1");
 });
