@@ -1,3 +1,4 @@
+import { dump, FAILSAFE_SCHEMA, load } from "js-yaml";
 import isPlainObject from "lodash/isPlainObject";
 import { Refusal } from "@/utils/functions/problem";
 
@@ -16,17 +17,12 @@ const ID_LINE = new RegExp(`^id: ${UUID}$`, "m");
 const EXPORTED_FIELDS =
   /^id: (\w[\w-]*)\ncreated: (\d[\d:.T-]+Z)\nupdated: (\d[\d:.T-]+Z)$/;
 
-// Loaded on first use, as most launches read and write no front matter.
-// eslint-disable-next-line @typescript-eslint/no-require-imports
-const loadYaml = (): typeof import("js-yaml") => require("js-yaml");
-
 export const isUuid = (text: string): boolean => WHOLE_UUID.test(text);
 
 const parse = (yaml: string): unknown => {
   // Most files of an export start so, and the parser is a sixth of their import.
   const [, id, created, updated] = EXPORTED_FIELDS.exec(yaml) ?? [];
   if (id) return { id, created, updated };
-  const { FAILSAFE_SCHEMA, load } = loadYaml();
   try {
     return load(yaml, {
       // Every value stays text, or the title 007 would become 7.
@@ -63,7 +59,7 @@ export const splitFrontMatter = (
 
 /** A line of front matter that every YAML reader takes as this very text. */
 export const toQuotedField = (name: string, text: string): string =>
-  loadYaml().dump(
+  dump(
     { [name]: text },
     { forceQuotes: true, quoteStyle: "double", lineWidth: -1 },
   );

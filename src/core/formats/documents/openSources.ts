@@ -3,10 +3,10 @@ import { decodeFile, startOf } from "@/core/formats/decode";
 import { splitPath } from "@/core/formats/documents/names";
 import type { NoteFile } from "@/core/formats/documents/types";
 import type { Source } from "@/core/formats/types";
+import { isZip } from "@/core/formats/zip/isZip";
 import {
   checkInflatedSize,
   inflateEntry,
-  isZip,
   listZip,
   type ZipEntry,
 } from "@/core/formats/zip/readZip";
