@@ -1,4 +1,5 @@
 import { getBOMEncoding, TextDecoder } from "@exodus/bytes/encoding-lite.js";
+import range from "lodash/range";
 import { MAX_FILE_MEGABYTES, MEGABYTE } from "@/utils/constants/limits";
 import { type Problem, Refusal } from "@/utils/functions/problem";
 
@@ -10,6 +11,9 @@ const SIGNATURES: [RegExp, Problem["code"]][] = [
     "isPicture",
   ],
 ];
+
+/** In Hermes the decoder makes a string of three times its input, which must fit. */
+const BYTES_AT_ONCE = 16 * MEGABYTE;
 
 /** Refuses a file by its size, so that it need not be read. */
 export const checkFileSize = (
@@ -28,7 +32,15 @@ export const startOf = (bytes: Uint8Array): string =>
 const decodeStrictly = (bytes: Uint8Array): string => {
   try {
     const encoding = getBOMEncoding(bytes) ?? "utf-8";
-    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
+    const decoder = new TextDecoder(encoding, { fatal: true });
+    return range(0, bytes.length, BYTES_AT_ONCE)
+      .map((from) => {
+        const to = from + BYTES_AT_ONCE;
+        return decoder.decode(bytes.subarray(from, to), {
+          stream: to < bytes.length,
+        });
+      })
+      .join("");
   } catch (cause) {
     throw new Refusal({ code: "notUtf8" }, { cause });
   }
