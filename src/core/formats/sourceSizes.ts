@@ -1,6 +1,8 @@
 import sumBy from "lodash/sumBy";
 import { checkFileSize } from "@/core/formats/decode";
 import type { SectionColumns } from "@/core/sections/types";
+import { MAX_FILE_RECORDS } from "@/utils/constants/limits";
+import { Refusal } from "@/utils/functions/problem";
 
 /** Most of a large archive is pictures, which are never inflated. */
 const MAX_ARCHIVE_MEGABYTES = 300;
@@ -16,4 +18,11 @@ export const checkSourceSizes = (
     : files;
   checkFileSize(sumBy(others, "size"));
   checkFileSize(sumBy(files, "size"), MAX_ARCHIVE_MEGABYTES);
+};
+
+/** Refuses a file that holds more records than one import takes. */
+export const checkRecordCount = (count: number): void => {
+  if (count > MAX_FILE_RECORDS) {
+    throw new Refusal({ code: "tooManyRecords", limit: MAX_FILE_RECORDS });
+  }
 };

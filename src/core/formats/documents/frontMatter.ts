@@ -1,9 +1,11 @@
-import { dump, FAILSAFE_SCHEMA, load } from "js-yaml";
-import isPlainObject from "lodash/isPlainObject";
+import { dump, FAILSAFE_SCHEMA, load, realMapTag } from "js-yaml";
 import { Refusal } from "@/utils/functions/problem";
 
-export type FrontMatter = Record<string, unknown>;
+export type FrontMatter = ReadonlyMap<unknown, unknown>;
 
+// Every value stays text, or the title 007 would become 7. Only real maps can
+// hold a template's "{{date}}", which YAML reads as a mapping used as a key.
+const SCHEMA = FAILSAFE_SCHEMA.withTags(realMapTag);
 const MAX_CHARACTERS = 32_000;
 const MAX_DEPTH = 20;
 /** Enough for a tool that writes one date twice, and too few to multiply text. */
@@ -22,11 +24,10 @@ export const isUuid = (text: string): boolean => WHOLE_UUID.test(text);
 const parse = (yaml: string): unknown => {
   // Most files of an export start so, and the parser is a sixth of their import.
   const [, id, created, updated] = EXPORTED_FIELDS.exec(yaml) ?? [];
-  if (id) return { id, created, updated };
+  if (id) return new Map(Object.entries({ id, created, updated }));
   try {
     return load(yaml, {
-      // Every value stays text, or the title 007 would become 7.
-      schema: FAILSAFE_SCHEMA,
+      schema: SCHEMA,
       // Of a field that is given twice, the last counts.
       json: true,
       maxAliases: MAX_ALIASES,
@@ -49,12 +50,9 @@ export const splitFrontMatter = (
   const opening = OPENING.exec(text);
   const closing = opening && CLOSING.exec(text.slice(0, MAX_CHARACTERS));
   const fields = closing && parse(text.slice(opening[0].length, closing.index));
-  return closing && isPlainObject(fields)
-    ? {
-        fields: fields as FrontMatter,
-        body: text.slice(closing.index + closing[0].length),
-      }
-    : { fields: {}, body: text };
+  return closing && fields instanceof Map
+    ? { fields, body: text.slice(closing.index + closing[0].length) }
+    : { fields: new Map(), body: text };
 };
 
 /** A line of front matter that every YAML reader takes as this very text. */

@@ -4,6 +4,7 @@ import { filledWidth, isBlank } from "@/core/formats/text/rows";
 const SAMPLE_ROWS = 200;
 const NEARLY_ALL = 0.8;
 const NOTE_CELLS = 3;
+const FRONT_MATTER_START = "---";
 
 // Tabs before a line's only text are its indent.
 const hasNoteCells = ({ cells }: Row) =>
@@ -17,11 +18,10 @@ const isPunctuated = ({ cells }: Row) =>
 /** Whether a text file plainly holds a note on each line, and is not one note. */
 export const isTable = (table: Table, layout: Layout): boolean => {
   const { exports, columnNames, syntax, rows } = table;
+  if (exports.length > 0) return true;
+  if (rows[0]?.cells.join() === FRONT_MATTER_START) return false;
   const isLabelled =
-    exports.length > 0 ||
-    columnNames ||
-    syntax?.anki ||
-    layout.headerRow !== undefined;
+    columnNames || syntax?.anki || layout.headerRow !== undefined;
   if (isLabelled || rows.length === 0) return true;
   const isTabbed = syntax?.separator === "\t";
   const isSplit = /^[;,]$/.test(syntax?.separator ?? "") && rows.length > 1;

@@ -1,6 +1,7 @@
 import * as z from "zod/mini";
 import { readInstant, toInstant } from "@/core/formats/documents/instants";
 import type { FoundNote } from "@/core/formats/documents/types";
+import { checkRecordCount } from "@/core/formats/sourceSizes";
 import { noteChecks } from "@/core/sections/note";
 import { Refusal } from "@/utils/functions/problem";
 import { cleanAndTrim, firstLine, withLineFeeds } from "@/utils/functions/text";
@@ -105,6 +106,7 @@ const readActiveNote = (json: unknown): FoundNote => {
 /** All of a Simplenote export. It may throw a `Refusal`. */
 export function* readSimplenote(json: unknown): Work<FoundNote[]> {
   const { activeNotes, trashedNotes } = parseAs(simplenoteSchema, json);
+  checkRecordCount(activeNotes.length + (trashedNotes?.length ?? 0));
   const trashed = { ...readActiveNote({}), isTrashed: true };
   const active = yield* mapEach(activeNotes, readActiveNote);
   return active.concat(trashedNotes?.map(() => trashed) ?? []);

@@ -37,7 +37,10 @@ const asTags = (value: unknown) => asText(value)?.split(",") ?? asList(value);
 /** The fields that mean something here, in any letter case, and the others' names. */
 const readFields = (fields: FrontMatter) => {
   const unread = new Map<string, string>();
-  for (const name in fields) unread.set(name.toLowerCase(), name);
+  fields.forEach((_, key) => {
+    const name = asText(key) ?? "?";
+    unread.set(name.toLowerCase(), name);
+  });
   const take = <Value>(
     names: readonly string[],
     read: (value: unknown) => Value | undefined,
@@ -45,7 +48,8 @@ const readFields = (fields: FrontMatter) => {
     let first: Value | undefined;
     names.forEach((name) => {
       const written = unread.get(name);
-      const value = written === undefined ? undefined : read(fields[written]);
+      const value =
+        written === undefined ? undefined : read(fields.get(written));
       if (value !== undefined) unread.delete(name);
       first ??= value;
     });
@@ -56,7 +60,7 @@ const readFields = (fields: FrontMatter) => {
     const id = asText(value) ?? "";
     const canBeOurs =
       isUuid(id) ||
-      (FULL_INSTANT.test(asText(fields.created) ?? "") &&
+      (FULL_INSTANT.test(asText(fields.get("created")) ?? "") &&
         recordId.safeParse(id).success);
     return canBeOurs ? id : undefined;
   };

@@ -15,7 +15,9 @@ import type {
   FoundNote,
   NoteFile,
 } from "@/core/formats/documents/types";
+import { checkRecordCount } from "@/core/formats/sourceSizes";
 import { checkInflatedSize } from "@/core/formats/zip/readZip";
+import { MEGABYTE } from "@/utils/constants/limits";
 import { Refusal } from "@/utils/functions/problem";
 import type { Work } from "@/utils/functions/work";
 
@@ -40,6 +42,9 @@ function* readByContent(text: string, file: NoteFile): Work<FoundNote[]> {
 }
 
 function* readFile(file: NoteFile): Work<Finding[]> {
+  if (file.isPacked && file.size > MEGABYTE && !isJson(file.name)) {
+    return [{ file, problem: { code: "noteTooLong" } }];
+  }
   const text = yield* file.read();
   if (typeof text !== "string") return [{ file, problem: text }];
   const info = file.sidecar && (yield* file.sidecar.read());
@@ -58,6 +63,7 @@ function* readFile(file: NoteFile): Work<Finding[]> {
 
 /** The files' notes, in order. It may throw a `Refusal`. */
 export function* readNotes(files: readonly NoteFile[]): Work<Finding[]> {
+  checkRecordCount(files.length);
   checkInflatedSize(
     sumBy(files, ({ size, sidecar }) => size + (sidecar?.size ?? 0)),
   );

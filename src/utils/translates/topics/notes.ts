@@ -54,6 +54,8 @@ const en = {
     badJson: "This JSON file is damaged or incomplete.",
     badFrontMatter:
       "The front matter between the --- lines is not valid YAML. Put a title that holds a colon in quotes.",
+    noteTooLong:
+      "This file is too long for a note: the limit is 20,000 characters.",
     noteLocked: "This note is locked. Unlock it, and export it again.",
   },
 } as const;
@@ -112,6 +114,8 @@ const es: Translation<typeof en> = {
     badJson: "Este archivo JSON está dañado o incompleto.",
     badFrontMatter:
       "La cabecera entre las líneas --- no es YAML válido. Pon entre comillas un título que lleve dos puntos.",
+    noteTooLong:
+      "Este archivo es demasiado largo para una nota: el límite es de 20.000 caracteres.",
     noteLocked: "Esta nota está bloqueada. Desbloquéala y expórtala de nuevo.",
   },
 };
