@@ -55,16 +55,16 @@ const readFields = (fields: FrontMatter) => {
     });
     return first;
   };
+  const hasOurDate = FULL_INSTANT.test(asText(fields.get("created")) ?? "");
   // Other tools give their pages ids such as "intro", which strangers share.
   const asId = (value: unknown) => {
     const id = asText(value) ?? "";
     const canBeOurs =
-      isUuid(id) ||
-      (FULL_INSTANT.test(asText(fields.get("created")) ?? "") &&
-        recordId.safeParse(id).success);
+      isUuid(id) || (hasOurDate && recordId.safeParse(id).success);
     return canBeOurs ? id : undefined;
   };
   return {
+    hasOurDate,
     id: take(["id"], asId),
     createdAt: take(CREATED, asInstant),
     updatedAt: take(UPDATED, asInstant),
@@ -110,8 +110,9 @@ export const readMarkdownNote = (
     if (id) return title ?? name;
     return title || (title === "" && !body ? "" : titleByName(name, body));
   };
+  const foreignOrigin = withoutNotionId(name) === name ? "files" : "notion";
   return {
-    origin: id ? "own" : withoutNotionId(name) === name ? "files" : "notion",
+    origin: id && given.hasOurDate ? "own" : foreignOrigin,
     id,
     title: chooseTitle(),
     body,

@@ -3,10 +3,8 @@ import { createSection } from "@/common/services/section/createSection";
 import { spellCategory } from "@/core/records/categories";
 import type { Note } from "@/core/sections/note";
 import { notesDefinition } from "@/core/sections/notesDefinition";
-import {
-  createExport,
-  sendExport,
-} from "@/features/Transfer/services/exportRecords";
+import { createExport } from "@/features/Transfer/services/createExport";
+import { sendExport } from "@/features/Transfer/services/exportRecords";
 import { DEFAULT_CATEGORY } from "@/utils/constants/limits";
 import { cleanAndTrim, cleanText } from "@/utils/functions/text";
 

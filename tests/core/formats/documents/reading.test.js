@@ -86,12 +86,13 @@ describe("front matter", () => {
   });
 
   test.each([
-    ["id: intro", undefined],
-    ["id: intro\ncreated: 2020-01-01", undefined],
-    ["id: n1\ncreated: 2020-01-01T00:00:00.000Z", "n1"],
-    [`id: ${UUID}`, UUID],
-  ])("%j gives the id %s", (yaml, id) => {
-    expect(withFields(yaml).facts[0].id).toBe(id);
+    ["id: intro", undefined, "files"],
+    ["id: intro\ncreated: 2020-01-01", undefined, "files"],
+    ["id: n1\ncreated: 2020-01-01T00:00:00.000Z", "n1", "own"],
+    [`id: ${UUID}\ncreated: 1600000000000`, UUID, "files"],
+  ])("%j gives the id %s and the source %s", (yaml, id, origin) => {
+    const { facts, origins } = withFields(yaml);
+    expect([facts[0].id, origins]).toEqual([id, [origin]]);
   });
 
   test("a blank title leaves the file's name, and other fields are counted", () => {
