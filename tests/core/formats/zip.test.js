@@ -44,6 +44,7 @@ describe("reading an archive", () => {
     ["a leading ./", Buffer.from("./a/.b"), "a/.b"],
   ])("reads a name with %s", (_, written, name) => {
     const { archive, entryAt } = archiveOf("x".repeat(written.length), "text");
+    written.copy(archive, 30);
     written.copy(archive, entryAt + 46);
     expect(unpack(archive)).toEqual({ [name]: "text" });
   });

@@ -1,5 +1,6 @@
 import sortedIndexBy from "lodash/sortedIndexBy";
 import type { Row } from "@/core/formats/table/types";
+import { MAX_CELLS } from "@/core/formats/text/rows";
 import { checkInflatedSize } from "@/core/formats/zip/readZip";
 import { MAX_FILE_RECORDS } from "@/utils/constants/limits";
 import { Refusal } from "@/utils/functions/problem";
@@ -8,8 +9,6 @@ export type SheetRow = Row & { isBold: boolean };
 
 export type Grid = ReturnType<typeof createGrid>;
 
-/** As in a text file, one cell stands for all that lie further right. */
-const LAST_COLUMN = 256;
 /** What a cell takes in memory, even an empty one. */
 const CELL_BYTES = 8;
 const CODE_BEFORE_A = 64;
@@ -37,7 +36,8 @@ export const createGrid = () => {
   let rowCount = 0;
 
   const setCell = ({ cells }: Row, column: number, text: string) => {
-    const at = column < LAST_COLUMN ? column : LAST_COLUMN;
+    // As in a text file, one cell stands for all that lie further right.
+    const at = column < MAX_CELLS ? column : MAX_CELLS;
     for (; cells.length < at; size += CELL_BYTES) cells.push("");
     cells[at] = text;
     checkInflatedSize((size += text.length + CELL_BYTES));

@@ -1,6 +1,6 @@
 import compact from "lodash/compact";
 import type { Sheet, Table, TableOptions } from "@/core/formats/table/types";
-import { createGrid, type SheetRow } from "@/core/formats/workbook/grid";
+import { createGrid } from "@/core/formats/workbook/grid";
 import { createNumberDisplay } from "@/core/formats/workbook/numbers";
 import { readOutline, type SheetPart } from "@/core/formats/workbook/outline";
 import {
@@ -16,7 +16,7 @@ import { readSharedStrings } from "@/core/formats/workbook/strings";
 import { readStyles } from "@/core/formats/workbook/styles";
 import type { SectionColumns } from "@/core/sections/types";
 import { Refusal } from "@/utils/functions/problem";
-import { each, type Work } from "@/utils/functions/work";
+import type { Work } from "@/utils/functions/work";
 
 function* openWorkbook(
   bytes: Uint8Array,
@@ -52,12 +52,6 @@ function* sheetsWithData(
     if (rows.length > 0) found.push(sheet);
   }
   return found;
-}
-
-/** A workbook leaves out empty cells, but a row of one would lack a separator. */
-function* padLoneCells(rows: readonly SheetRow[]): Work<void> {
-  if (!rows.some(({ cells }) => cells.length > 1)) return;
-  yield* each(rows, ({ cells }) => (cells[1] ??= ""));
 }
 
 const toSheet = ({ number, name }: SheetPart): Sheet => ({ number, name });
@@ -96,7 +90,6 @@ export function* readWorkbook(
   const tables: Table[] = [];
   for (const sheet of chosen) {
     const rows = yield* readSheet(workbook, sheet.path);
-    yield* padLoneCells(rows);
     const table = yield* sheet === exported
       ? toExportedTable(rows, mark, definition)
       : toOtherTable(rows, definition);

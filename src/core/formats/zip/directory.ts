@@ -92,6 +92,11 @@ export const readDirectory = (bytes: Uint8Array): ZipEntry[] => {
     const packedSize = widen(u32(at + 20));
     const file = widen(u32(at + 42));
     expectSignature(file, "file");
+    // A name has no checksum, but it stands before the file's data too.
+    const rawName = bytes.subarray(at + 46, extras);
+    if (rawName.some((byte, index) => byte !== bytes[file + 30 + index])) {
+      throw new Error(`Another name at ${file}`);
+    }
 
     const unicode = findExtra(EXTRA.unicodeName);
     const name = unicode
@@ -99,7 +104,7 @@ export const readDirectory = (bytes: Uint8Array): ZipEntry[] => {
           bytes.subarray(unicode + 5, unicode + u16(unicode - 2)),
           true,
         )
-      : decodeName(bytes.subarray(at + 46, extras), (flags & 0x800) !== 0);
+      : decodeName(rawName, (flags & 0x800) !== 0);
     const unixTime = findExtra(EXTRA.unixTime);
     return {
       name: name.replace(/\\/g, "/").replace(/^(\.?\/)+/, ""),
