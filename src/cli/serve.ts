@@ -1,4 +1,4 @@
-import { createServer } from "node:http";
+import { createServer, type RequestListener } from "node:http";
 import { join } from "node:path";
 import { parseArgs } from "node:util";
 import sirv from "sirv";
@@ -12,6 +12,30 @@ const fail = (message: string): never => {
   process.exit(1);
 };
 
+/** Answers with the files of `folder`. A request that fails ends only itself. */
+const sendFilesOf = (folder: string): RequestListener => {
+  // `dev` looks files up on each request, so an upgrade does not crash it.
+  const send = sirv(folder, { etag: true, dev: true });
+  return (request, response) => {
+    const giveUp = (error: unknown) => {
+      process.stderr.write(`${String(error)}\n`);
+      response.destroy();
+    };
+    // sirv takes a range unchecked, and no file of the app needs one.
+    delete request.headers.range;
+    // Nor does it watch the file that it sends, or close it for a client that left.
+    response.on("pipe", (file) => {
+      file.on("error", giveUp);
+      response.on("close", () => file.destroy());
+    });
+    try {
+      send(request, response);
+    } catch (error) {
+      giveUp(error);
+    }
+  };
+};
+
 /** Serves the web build to this machine alone. */
 export const serve = (args: string[]): void => {
   const { values } = parseArgs({
@@ -22,8 +46,7 @@ export const serve = (args: string[]): void => {
   if (!Number.isInteger(port) || port < 1 || port > 65_535) {
     fail("--port takes a number from 1 to 65535.");
   }
-  // `dev` looks files up on each request, so an upgrade does not crash it.
-  createServer(sirv(join(__dirname, "..", "dist"), { etag: true, dev: true }))
+  createServer(sendFilesOf(join(__dirname, "..", "dist")))
     .on("error", (error: NodeJS.ErrnoException) =>
       fail(
         error.code === "EADDRINUSE"
