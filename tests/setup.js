@@ -10,6 +10,12 @@ jest.mock("expo-calendar/legacy", () => require("./standIns/calendar"));
 jest.mock("expo-file-system", () => require("./standIns/fileSystem"));
 jest.mock("expo-sharing", () => require("./standIns/sharing"));
 jest.mock("expo-document-picker", () => require("./standIns/documentPicker"));
+jest.mock("expo-localization", () => ({
+  ...jest.requireActual("expo-localization"),
+  getCalendars: () => [
+    { timeZone: require("./standIns/phone").phone.timeZone },
+  ],
+}));
 
 jest.mock(
   "react-native-safe-area-context",
@@ -37,6 +43,7 @@ jest.mock("@gorhom/bottom-sheet", () => ({
 
 // Every test starts on a fresh phone.
 beforeEach(() => {
+  require("./standIns/phone").phone.reset();
   require("./standIns/asyncStorage").disk.reset();
   require("./standIns/notifications").system.reset();
   require("./standIns/calendar").agenda.reset();

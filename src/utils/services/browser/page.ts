@@ -28,6 +28,9 @@ export const warnBeforeClosing = (): (() => void) => () => undefined;
 /** Props that take a view out of reach while something covers it. */
 export const coveredProps = (isCovered: boolean): object => ({
   "aria-hidden": isCovered,
+  // Flattened only while uncovered, the view would move its children to another
+  // parent each time, and Android's stack would drop its screens.
+  collapsable: false,
 });
 
 /** Only a browser has a page to set up. */
