@@ -13,7 +13,8 @@ const DAY_THEN_NAME =
   /^(\d\d?)(?:st|nd|rd|th|\.)?[ -](?:de )?([^\d\s.,-]+)\.?,?[ -](?:de )?(\d{4})$/;
 const NAME_THEN_DAY = /^([^\d\s.,]+)\.? (\d\d?)(?:st|nd|rd|th)?,? (\d{4})$/;
 const CLOCK =
-  /(?:,? |t)(\d\d?):(\d\d)(?::\d\d(?:\.\d+)?)? ?(?:([ap])\.? ?m\.?)?(z|[+-]\d\d:?\d\d)?$/;
+  /(?:,? |t)(\d\d?):(\d\d)(?::(\d\d)(?:\.\d+)?)? ?(?:([ap])\.? ?m\.?)?(z|[+-]\d\d:?\d\d)?$/;
+const ZONE = /^(z|[+-](0\d|1[0-4]):?[0-5]\d)$/;
 const LONGEST_DATE = 60;
 
 const splitClock = (cell: string) => {
@@ -57,6 +58,13 @@ const readDay = (date: string, order: Order): string | Problem["code"] => {
   return order ? { dayFirst, monthFirst }[order] : "ambiguousDate";
 };
 
+/** The hour of a 24-hour clock, or NaN where "am" or "pm" contradicts it. */
+const readHour = (hour: number, half: string | undefined): number => {
+  if (half === "a") return hour > 12 ? NaN : hour % 12;
+  if (half === "p" && hour < 12) return hour === 0 ? NaN : hour + 12;
+  return hour;
+};
+
 export type DateCell = {
   day: string;
   time: string | undefined;
@@ -76,12 +84,10 @@ export const createDateReader = (cells: readonly string[]) => {
     const text = abridge(cell, LONGEST_DATE);
     if (!/^\d/.test(day)) return { code: day as Problem["code"], text };
     if (!clock) return { day, time: undefined, zone: undefined };
-    const [, hours, minutes, half, zone] = clock;
-    const hour = half
-      ? (Number(hours) % 12) + (half === "p" ? 12 : 0)
-      : Number(hours);
-    const time = toTime(hour, Number(minutes));
-    if (!time) return { code: "badTime", text };
+    const [, hours, minutes, seconds, half, zone] = clock;
+    const time = toTime(readHour(Number(hours), half), Number(minutes));
+    if (!time || Number(seconds) > 59 || (zone && !ZONE.test(zone)))
+      return { code: "badTime", text };
     return {
       day,
       time,
