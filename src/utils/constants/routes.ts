@@ -1,7 +1,7 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 export type Routes = {
-  Tabs: { screen: "Settings" } | undefined;
+  Tabs: { screen: string } | undefined;
   EntryEditor: { id?: string; typedKey?: string; category?: string };
   NoteEditor: { id?: string; category?: string };
   MemoryEditor: { id?: string };
