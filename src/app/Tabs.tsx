@@ -5,6 +5,7 @@ import {
 import { useTranslation } from "react-i18next";
 import { Pressable, useWindowDimensions, type ViewStyle } from "react-native";
 import { BottomNavigation, Icon, Text } from "react-native-paper";
+import { InZone } from "@/app/InZone";
 import { useTabStyles } from "@/app/useTabStyles";
 import { ScreenToast } from "@/common/components/ScreenToast";
 import { useAppearance } from "@/context/AppearanceProvider";
@@ -29,6 +30,8 @@ const TABS = {
   Notes: { component: NotesScreen, title: "notes.title", icon: "note-text" },
   Settings: { component: SettingsScreen, title: "settings.title", icon: "cog" },
 } as const;
+
+const SHOWS_TIMES = ["Todos", "Notes", "Settings"];
 
 /** Only a zoomed page is narrower, and five labels do not fit in it. */
 const LABELLED_WIDTH = 300;
@@ -90,6 +93,9 @@ const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
 export const Tabs = () => (
   <Tab.Navigator
     screenOptions={{ headerShown: false }}
+    screenLayout={({ route, children }) =>
+      SHOWS_TIMES.includes(route.name) ? <InZone>{children}</InZone> : children
+    }
     tabBar={(props) => (
       <>
         <ScreenToast />

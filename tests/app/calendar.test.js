@@ -27,7 +27,7 @@ test.each([
 );
 
 test("without calendar access the toggle turns off, with a message", async () => {
-  agenda.isAllowed = false;
+  agenda.userAllows = false;
   await draft("Memories", { Text: "Picnic" });
   await flip(TOGGLE, true);
   expect(screen.getByLabelText(TOGGLE)).toHaveProp(

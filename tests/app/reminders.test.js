@@ -1,5 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
-import { system } from "../standIns/notifications";
+import { Platform } from "react-native";
+import { picker } from "../standIns/documentPicker";
+import { AndroidImportance, system } from "../standIns/notifications";
+import { phone } from "../standIns/phone";
 import { fill, flip, launch, restart, tap, wait } from "./app";
 
 const timeToday = (minutes, seconds = 0) =>
@@ -24,13 +27,16 @@ test("due in 15 minutes, a 10-minute reminder arrives after 5", async () => {
   await addTodo("09:15");
   await waitUntil(timeToday(4, 59));
   expect(system.deliver()).toEqual([]);
+  expect(screen.getByLabelText("Reminder set")).toBeVisible();
   await waitUntil(timeToday(5));
   expect(system.deliver()).toEqual(["Call Ana"]);
+  expect(screen.queryByLabelText("Reminder set")).toBeNull();
 });
 
 test("due in 5 minutes, it is saved with a toast and no reminder", async () => {
   await addTodo("09:05");
   expect(screen.getByText("Reminder time has passed.")).toBeVisible();
+  expect(screen.queryByLabelText("Reminder set")).toBeNull();
   expect(system.alarms.size).toBe(0);
 });
 
@@ -87,3 +93,44 @@ test("the backup reminder is set monthly on the chosen day, and turned off", asy
   await flip("Monthly backup reminder", false);
   expect(system.alarms.size).toBe(0);
 });
+
+test.each([
+  ["spread over ten minutes", (at) => `09:1${at % 10}`],
+  ["due in the same minute", () => "09:10"],
+])("with the app left open, 150 reminders %s all arrive", async (_, timeOf) => {
+  system.permission = "granted";
+  const titles = Array.from({ length: 150 }, (_, at) => `Call ${at}`);
+  const lines = titles.map((one, at) => `2027-03-01 ${timeOf(at)}\t${one}\t0`);
+  picker.choose("todos.txt", lines.join("\n"));
+  await launch();
+  await tap("To-do", "tab");
+  await tap("Import");
+  await tap("Choose file");
+  await tap("Confirm");
+  const alarmClock = setInterval(() => system.deliver(), 1000);
+  await waitUntil(timeToday(19, 5));
+  clearInterval(alarmClock);
+  expect([...system.shown].sort()).toEqual(titles.sort());
+});
+
+(Platform.OS === "android" ? test : test.skip).each([
+  ["NONE", /^Notifications are off/],
+  ["LOW", /^Notifications are silent/],
+])(
+  "a channel turned down to %s warns until it is turned up",
+  async (importance, warning) => {
+    const turnChannelTo = (name) =>
+      act(async () => {
+        phone.leaveApp();
+        system.channels.get("reminders").importance = AndroidImportance[name];
+        phone.returnToApp();
+      });
+    system.allowsExact = true;
+    await draftTodo("09:15");
+    await turnChannelTo(importance);
+    expect(screen.getByText(warning)).toBeVisible();
+    expect(screen.getByText("Open system settings")).toBeVisible();
+    await turnChannelTo("HIGH");
+    expect(screen.queryByText(warning)).toBeNull();
+  },
+);

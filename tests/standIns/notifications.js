@@ -8,7 +8,7 @@ export const system = {
     this.permission = "undetermined";
     this.userAllows = true;
     this.allowsExact = false;
-    this.channels = new Set();
+    this.channels = new Map();
     /** What the library lists. On Android this can outlive `alarms`. */
     this.listed = new Map();
     this.alarms = new Map();
@@ -22,9 +22,17 @@ export const system = {
       if (trigger.type !== "date" || trigger.date > now) continue;
       this.alarms.delete(id);
       this.listed.delete(id);
-      if (this.permission === "granted") this.shown.push(content.title);
+      this.show({ content, trigger });
     }
     return this.shown;
+  },
+  show({ content, trigger }) {
+    const isMuted =
+      this.channels.get(trigger.channelId)?.importance ===
+      AndroidImportance.NONE;
+    if (this.permission === "granted" && !isMuted) {
+      this.shown.push(content.title);
+    }
   },
   tap(identifier) {
     this.lastResponse = { notification: { request: { identifier } } };
@@ -38,13 +46,17 @@ export const SchedulableTriggerInputTypes = {
   DATE: "date",
   MONTHLY: "monthly",
 };
-export const AndroidImportance = { HIGH: 6 };
+export const AndroidImportance = { NONE: 2, LOW: 4, DEFAULT: 5, HIGH: 6 };
 
 export const setNotificationHandler = () => undefined;
 
-export const setNotificationChannelAsync = async (id) => {
-  system.channels.add(id);
+// Once a channel exists, only the user can raise its importance.
+export const setNotificationChannelAsync = async (id, { importance }) => {
+  if (!system.channels.has(id)) system.channels.set(id, { id, importance });
 };
+
+export const getNotificationChannelAsync = async (id) =>
+  system.channels.get(id) ?? null;
 
 export const getPermissionsAsync = async () => ({
   status: system.permission,
@@ -74,6 +86,13 @@ export const scheduleNotificationAsync = async (request) => {
   const { identifier, trigger } = request;
   if (isAndroid && trigger.type === "calendar") {
     throw new Error("Trigger of type: calendar is not supported on Android.");
+  }
+  if (!trigger.type) {
+    system.show(request);
+    return identifier;
+  }
+  if (!isAndroid && trigger.date <= Date.now()) {
+    throw new Error("time interval must be greater than 0");
   }
   const others = system.alarms.size - Number(system.alarms.has(identifier));
   if (isAndroid && others >= 500) {

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
 import { SwitchRow } from "@/common/components/SwitchRow";
-import { requestCalendarAccess } from "@/common/services/section/calendarLink";
+import { requestCalendarAccess } from "@/common/services/calendarAccess";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
 import { calendar } from "@/utils/services/calendar/calendar";
 
@@ -30,7 +30,7 @@ export const CalendarToggle = ({ isOn, onChange }: CalendarToggleProps) => {
       />
       {isDenied && (
         <Text role="alert" style={base.error}>
-          {t("calendar.denied")}
+          {t("problem.calendarDenied")}
         </Text>
       )}
     </>

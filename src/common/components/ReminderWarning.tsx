@@ -17,23 +17,25 @@ import {
 export const ReminderWarning = () => {
   const { t } = useTranslation();
   const base = useBaseStyles();
-  const { isGranted, isExact } = useReminderPermission();
+  const { isGranted, isAudible, isExact } = useReminderPermission();
   useEffect(() => void requestReminderPermission(), []);
   if (notifier.needsOpenPage)
     return <Text style={base.muted}>{t("reminders.pageOnly")}</Text>;
-  if (isGranted && isExact) return null;
+  const isOn = isGranted && isAudible;
+  if (isOn && isExact) return null;
+  const hindrance = isGranted ? "reminders.silent" : "reminders.denied";
   const handleFix = () =>
-    (isGranted
+    (isOn
       ? notifier.requestExactTiming().then(refreshReminderPermission)
       : openSettings()
     ).catch(logAs("open system settings"));
   return (
     <View style={base.card}>
       <Text role="alert" style={base.error}>
-        {t(isGranted ? "reminders.inexact" : "reminders.denied")}
+        {t(isOn ? "reminders.inexact" : hindrance)}
       </Text>
       <ActionButton
-        label={t(isGranted ? "reminders.allowExact" : "reminders.openSettings")}
+        label={t(isOn ? "reminders.allowExact" : "reminders.openSettings")}
         onPress={handleFix}
       />
     </View>

@@ -1,4 +1,5 @@
 import type { Problem } from "@/utils/functions/problem";
+import { createZone, type Zone } from "@/utils/functions/zone";
 
 const FIRST_YEAR = 1;
 const LAST_YEAR = 9999;
@@ -47,22 +48,61 @@ export const checkTime = (text: string): Problem | undefined => {
     : { code: "badTime", text };
 };
 
-export const localDay = (date: Date): string =>
-  `${pad(date.getFullYear(), 4)}-${pad(date.getMonth() + 1)}-${pad(date.getDate())}`;
+/** The device's zone, once it is no longer the one that `Date` works in. */
+let zone: Zone | undefined;
 
-export const localTime = (date: Date): string =>
-  `${pad(date.getHours())}:${pad(date.getMinutes())}`;
-
-/** An ISO instant as "yyyy-MM-dd HH:mm" on the device's clock. */
-export const localDayAndTime = (instant: string): string => {
-  const date = new Date(instant);
-  return `${localDay(date)} ${localTime(date)}`;
+/** Moves the device's clock to a new zone. Hermes keeps `Date` in that of the launch. */
+export const followZone = (name: string): void => {
+  zone = createZone(name);
 };
 
+const clockText = (
+  year: number,
+  month: number,
+  day: number,
+  hour: number,
+  minute: number,
+) => {
+  // The first and last hours of one zone lie outside the calendar in another.
+  if (year < FIRST_YEAR) return "0001-01-01 00:00";
+  if (year > LAST_YEAR) return "9999-12-31 23:59";
+  return `${pad(year, 4)}-${pad(month + 1)}-${pad(day)} ${pad(hour)}:${pad(minute)}`;
+};
+
+const readClock = (date: Date) => {
+  if (!zone) {
+    return clockText(
+      date.getFullYear(),
+      date.getMonth(),
+      date.getDate(),
+      date.getHours(),
+      date.getMinutes(),
+    );
+  }
+  const clock = new Date(zone.toClock(date.getTime()));
+  return clockText(
+    clock.getUTCFullYear(),
+    clock.getUTCMonth(),
+    clock.getUTCDate(),
+    clock.getUTCHours(),
+    clock.getUTCMinutes(),
+  );
+};
+
+export const localDay = (date: Date): string => readClock(date).slice(0, 10);
+
+export const localTime = (date: Date): string => readClock(date).slice(11);
+
+/** An ISO instant as "yyyy-MM-dd HH:mm" on the device's clock. */
+export const localDayAndTime = (instant: string): string =>
+  readClock(new Date(instant));
+
 /** The instant at which the device's clock shows this day and time. */
-export const atLocalTime = (day: string, time = "00:00"): Date =>
+export const atLocalTime = (day: string, time = "00:00"): Date => {
   // Parsed as text, since the constructor turns the year 99 into 1999.
-  new Date(`${day}T${time.padStart(5, "0")}:00`);
+  const text = `${day}T${time.padStart(5, "0")}:00`;
+  return new Date(zone ? zone.toInstant(Date.parse(`${text}Z`)) : text);
+};
 
 /** Orders ISO instants, also those past the year 9999, which start with a sign. */
 export const compareInstants = (a: string, b: string): number =>

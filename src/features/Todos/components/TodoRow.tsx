@@ -5,19 +5,32 @@ import { MatchText } from "@/common/components/MatchText";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
 import { useAppearance } from "@/context/AppearanceProvider";
 import { reminderOf, type Todo } from "@/core/sections/todo";
-import { setStatus } from "@/features/Todos/services/store";
 import { useTodoRowStyles } from "@/features/Todos/styles/useTodoRowStyles";
 import { localDayAndTime } from "@/utils/functions/dates";
 
-type TodoRowProps = { todo: Todo; needle: string; onOpen: () => void };
+type TodoRowProps = {
+  todo: Todo;
+  needle: string;
+  now: Date;
+  /** With the height on screen of a tap. */
+  onTick: (y: number | undefined) => void;
+  onOpen: () => void;
+};
 
-/** A to-do with its checkbox, and a bell if it has a reminder. */
-export const TodoRow = ({ todo, needle, onOpen }: TodoRowProps) => {
+/** A to-do with its checkbox, and a bell while a reminder is to come. */
+export const TodoRow = ({
+  todo,
+  needle,
+  now,
+  onTick,
+  onOpen,
+}: TodoRowProps) => {
   const { t } = useTranslation();
   const base = useBaseStyles();
   const styles = useTodoRowStyles();
   const { colors } = useAppearance();
   const isDone = todo.status === "done";
+  const reminder = reminderOf(todo);
   return (
     <View
       role="listitem"
@@ -29,7 +42,7 @@ export const TodoRow = ({ todo, needle, onOpen }: TodoRowProps) => {
         aria-checked={isDone}
         aria-label={t("todos.markDone", { title: todo.title })}
         style={styles.checkbox}
-        onPress={() => setStatus(todo.id, isDone ? "open" : "done")}
+        onPress={({ nativeEvent }) => onTick(nativeEvent.pageY)}
       >
         <Icon
           source={isDone ? "checkbox-marked" : "checkbox-blank-outline"}
@@ -47,7 +60,7 @@ export const TodoRow = ({ todo, needle, onOpen }: TodoRowProps) => {
           />
         </View>
       </TouchableRipple>
-      {reminderOf(todo) && (
+      {reminder && reminder.at > now.getTime() && (
         <View accessible role="img" aria-label={t("todos.hasReminder")}>
           <Icon source="bell-outline" size={20} color={colors.primary} />
         </View>

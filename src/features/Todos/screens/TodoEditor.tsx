@@ -1,3 +1,4 @@
+import { useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
@@ -18,6 +19,7 @@ import {
 } from "@/features/Todos/services/store";
 import type { ScreenProps } from "@/utils/constants/routes";
 import { localDay, localTime } from "@/utils/functions/dates";
+import { useClock } from "@/utils/services/clock";
 
 const HOUR_MS = 3_600_000;
 
@@ -28,7 +30,7 @@ export const TodoEditor = ({
   const { t } = useTranslation();
   const base = useBaseStyles();
   const opened = useEditedRecord(todos, params.id);
-  const due = new Date(opened?.due ?? Date.now() + HOUR_MS);
+  const [due] = useState(() => new Date(opened?.due ?? Date.now() + HOUR_MS));
   const { form, control, leave, handleSave } = useEditor<TodoForm>(
     {
       title: opened?.title ?? "",
@@ -39,6 +41,19 @@ export const TodoEditor = ({
       isInCalendar: !!opened?.calendarEventId,
     },
     (values) => saveTodo(values, opened),
+  );
+  // In a new zone, a time that the user has not touched stays the same instant.
+  useEffect(
+    () =>
+      useClock.subscribe((now, before) => {
+        const isTyped = (["date", "time"] as const).some(
+          (name) => form.getFieldState(name).isDirty,
+        );
+        if (now.zone === before.zone || isTyped) return;
+        form.resetField("date", { defaultValue: localDay(due) });
+        form.resetField("time", { defaultValue: localTime(due) });
+      }),
+    [form, due],
   );
   const [offset, isInCalendar] = useWatch({
     control,

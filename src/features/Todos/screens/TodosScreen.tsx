@@ -1,7 +1,6 @@
 import type { ListRenderItem } from "@shopify/flash-list";
-import { useEffect, useMemo, useState } from "react";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { AppState } from "react-native";
 import { Text } from "react-native-paper";
 import { ListScreen } from "@/common/components/ListScreen";
 import { useNavigate } from "@/common/hooks/useNavigate";
@@ -9,23 +8,10 @@ import { useRecordList } from "@/common/hooks/useRecordList";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
 import { type Todo, type TodoGroup, withHeadings } from "@/core/sections/todo";
 import { TodoRow } from "@/features/Todos/components/TodoRow";
+import { useTick } from "@/features/Todos/hooks/useTick";
 import { todos } from "@/features/Todos/services/store";
 import { useTransferSheets } from "@/features/Transfer/hooks/useTransferSheets";
-
-/** The time now, renewed each minute and on return to the app. */
-const useNow = () => {
-  const [now, setNow] = useState(() => new Date());
-  useEffect(() => {
-    const renew = () => setNow(new Date());
-    const timer = setTimeout(renew, 60_000 - (Date.now() % 60_000));
-    const subscription = AppState.addEventListener("change", renew);
-    return () => {
-      clearTimeout(timer);
-      subscription.remove();
-    };
-  }, [now]);
-  return now;
-};
+import { useClock } from "@/utils/services/clock";
 
 /** The to-dos under Overdue, Today, Upcoming and Done. */
 export const TodosScreen = () => {
@@ -34,7 +20,8 @@ export const TodosScreen = () => {
   const navigate = useNavigate();
   const list = useRecordList(todos);
   const transfer = useTransferSheets(list);
-  const now = useNow();
+  const now = useClock((clock) => clock.now);
+  const tick = useTick();
   const rows = useMemo(
     () => withHeadings(list.results, now),
     [list.results, now],
@@ -46,6 +33,8 @@ export const TodosScreen = () => {
       <TodoRow
         todo={item}
         needle={list.needle}
+        now={now}
+        onTick={(y) => tick(item, y)}
         onOpen={() => navigate("TodoEditor", { id: item.id })}
       />
     );

@@ -1,5 +1,5 @@
 import { findRecord, saveRecord } from "@/common/services/section/actions";
-import { syncCalendarEvent } from "@/common/services/section/calendarLink";
+import { eventIdFor } from "@/common/services/section/calendarTraces";
 import { createSection } from "@/common/services/section/createSection";
 import { editedRecord } from "@/core/records/record";
 import {
@@ -11,6 +11,7 @@ import {
 import { todosDefinition } from "@/core/sections/todosDefinition";
 import { atLocalTime, localDayAndTime } from "@/utils/functions/dates";
 import { cleanAndTrim } from "@/utils/functions/text";
+import type { CalendarEvent } from "@/utils/services/calendar/types";
 import { reportFailure, showToast } from "@/utils/services/feedback";
 import type { Reminder } from "@/utils/services/notifier/reminders";
 import { t } from "@/utils/translates/i18n";
@@ -33,30 +34,29 @@ export const saveTodo = async (form: TodoForm, opened: Todo | undefined) => {
   ).toISOString();
   const todo = await saveRecord(todos, opened, (target) => {
     const { due = typedDue, status = "open" } = target.current ?? {};
-    return {
-      fields: withDerivedFields(target, {
-        title: cleanAndTrim(form.title),
-        notes: cleanAndTrim(form.notes),
-        // When clocks go back, the typed hour alone does not say which it is.
-        due:
-          localDayAndTime(due) === localDayAndTime(typedDue) ? due : typedDue,
-        reminderOffsetMin: form.reminderOffsetMin,
-        status,
-      }),
-    };
+    const fields = withDerivedFields(target, {
+      title: cleanAndTrim(form.title),
+      notes: cleanAndTrim(form.notes),
+      // When clocks go back, the typed hour alone does not say which it is.
+      due: localDayAndTime(due) === localDayAndTime(typedDue) ? due : typedDue,
+      reminderOffsetMin: form.reminderOffsetMin,
+      status,
+    });
+    const calendarEventId = eventIdFor(form.isInCalendar, target.current);
+    return { fields: { ...fields, calendarEventId } };
   });
   if (!todo) return undefined;
   if (reminderOf(todo) && todo.notificationId === null) {
     showToast({ message: t("reminders.passed") });
   }
-  const event = {
-    title: todo.title,
-    notes: todo.notes,
-    when: { instant: todo.due },
-  };
-  await syncCalendarEvent(todos, todo, form.isInCalendar ? event : undefined);
   return todo;
 };
+
+export const todoEvent = ({ title, notes, due }: Todo): CalendarEvent => ({
+  title,
+  notes,
+  when: { instant: due },
+});
 
 export const setStatus = (id: string, status: Todo["status"]) =>
   reportFailure(

@@ -1,60 +1,73 @@
+import { requireOptionalNativeModule } from "expo";
+import type { Event } from "expo-calendar/legacy";
 import { openURL } from "expo-linking";
+import uniqBy from "lodash/uniqBy";
 import { Platform } from "react-native";
-import { atLocalTime } from "@/utils/functions/dates";
 import { Refusal } from "@/utils/functions/problem";
-import type {
-  CalendarEvent,
-  DeviceCalendar,
-} from "@/utils/services/calendar/types";
+import { DAY_MS } from "@/utils/functions/zone";
+import {
+  detailsOf,
+  markOf,
+  timesOf,
+  updateOf,
+} from "@/utils/services/calendar/eventDetails";
+import type { DeviceCalendar, Trace } from "@/utils/services/calendar/types";
 
 type CalendarModule = typeof import("expo-calendar/legacy");
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-const TODO_MS = 30 * 60 * 1000;
+const ANSWER_MS = 15_000;
 const NOT_FOUND = /not.?found|could not be found/i;
+/** Of an event that the user made repeat, iOS would change only the first day. */
+const WHOLE_SERIES = { futureEvents: true };
 const isAndroid = Platform.OS === "android";
 
-// The same calls throw from "expo-calendar" itself. Loaded on first use, as
-// Expo Go may lack the native module.
+// The same calls throw from "expo-calendar" itself.
 // eslint-disable-next-line @typescript-eslint/no-require-imports
 const load = (): CalendarModule => require("expo-calendar/legacy");
 
-const markOf = (recordId: string) => `[pk:${recordId}]`;
+const inTime = <Result>(call: Promise<Result>) =>
+  new Promise<Result>((resolve, reject) => {
+    const giveUp = () => reject(new Refusal({ code: "calendarSilent" }));
+    const timer = setTimeout(giveUp, ANSWER_MS);
+    void call.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
 
-const timesOf = (when: CalendarEvent["when"]) => {
-  if ("instant" in when) {
-    const startDate = new Date(when.instant);
-    const endDate = new Date(startDate.getTime() + TODO_MS);
-    return { startDate, endDate, allDay: false };
-  }
-  if (!isAndroid) {
-    const startDate = atLocalTime(when.day);
-    return { startDate, endDate: atLocalTime(when.day, "23:59"), allDay: true };
-  }
-  const startDate = new Date(`${when.day}T00:00:00Z`);
-  const endDate = new Date(startDate.getTime() + DAY_MS);
-  return { startDate, endDate, allDay: true, timeZone: "UTC" };
-};
+// Without the type, iOS wants access to Reminders too.
+const listCalendars = () => load().getCalendarsAsync(load().EntityTypes.EVENT);
 
-/**
- * Whether the event exists and is this record's. Android's ids are row numbers,
- * so one from a backup may name a stranger's event; and neither platform's
- * update or delete says reliably that an event is gone.
- */
-const isOurs = async (eventId: string, recordId: string): Promise<boolean> => {
+const findById = async ({ eventId }: Trace): Promise<Event[]> => {
+  // Android's ids are row numbers, and any other makes it throw.
+  if (isAndroid && !/^\d{1,18}$/.test(eventId)) return [];
   try {
-    const event = await load().getEventAsync(eventId);
-    return !!event?.notes?.includes(markOf(recordId));
+    return [await load().getEventAsync(eventId)];
   } catch (error) {
     const { code } = error as { code?: string };
-    if (NOT_FOUND.test(`${code} ${String(error)}`)) return false;
+    if (NOT_FOUND.test(`${code} ${String(error)}`)) return [];
     throw error;
   }
 };
 
+const findByTime = async ({ when }: Trace): Promise<Event[]> => {
+  const ids = (await listCalendars()).map(({ id }) => id);
+  if (ids.length === 0) return [];
+  const { startDate, endDate } = timesOf(when);
+  const [from, to] = [+startDate - DAY_MS, +endDate + DAY_MS];
+  return load().getEventsAsync(ids, new Date(from), new Date(to));
+};
+
+/**
+ * The events that carry the record's mark. An id from a backup may name a
+ * stranger's event, while an account has brought the right one under another.
+ */
+const findOwn = async (trace: Trace): Promise<Event[]> => {
+  const isOwn = ({ notes }: Event) => notes?.includes(markOf(trace.recordId));
+  const named = (await findById(trace)).filter(isOwn);
+  return named.length > 0 ? named : (await findByTime(trace)).filter(isOwn);
+};
+
 const findCalendarId = async (): Promise<string> => {
   if (!isAndroid) return (await load().getDefaultCalendarAsync()).id;
-  const writable = (await load().getCalendarsAsync()).filter(
+  const writable = (await listCalendars()).filter(
     ({ allowsModifications }) => allowsModifications,
   );
   const chosen = writable.find(({ isPrimary }) => isPrimary) ?? writable[0];
@@ -62,27 +75,28 @@ const findCalendarId = async (): Promise<string> => {
   return chosen.id;
 };
 
-/** Missing on web. */
-export const calendar: DeviceCalendar | undefined = {
+// Looks first, as neither platform's update or delete says that an event is gone.
+const settle: DeviceCalendar["settle"] = async (recordId, traces, event) => {
+  const found: Event[] = [];
+  for (const trace of traces) found.push(...(await findOwn(trace)));
+  const own = uniqBy(found, "id");
+  const kept = event && own.shift();
+  for (const { id } of own) await load().deleteEventAsync(id, WHOLE_SERIES);
+  if (!event) return undefined;
+  const details = detailsOf(recordId, event);
+  return kept
+    ? load().updateEventAsync(kept.id, updateOf(kept, details), WHOLE_SERIES)
+    : load().createEventAsync(await findCalendarId(), details);
+};
+
+const deviceCalendar: DeviceCalendar = {
+  hasAccess: async () =>
+    (await inTime(load().getCalendarPermissionsAsync())).granted,
+
   requestAccess: async () =>
     (await load().requestCalendarPermissionsAsync()).granted,
 
-  put: async (eventId, { recordId, title, notes, when }) => {
-    const details = {
-      title,
-      notes: `${notes}\n\n${markOf(recordId)}`.trim(),
-      ...timesOf(when),
-    };
-    if (eventId !== null && (await isOurs(eventId, recordId))) {
-      await load().updateEventAsync(eventId, details);
-      return eventId;
-    }
-    return load().createEventAsync(await findCalendarId(), details);
-  },
-
-  remove: async (eventId, recordId) => {
-    if (await isOurs(eventId, recordId)) await load().deleteEventAsync(eventId);
-  },
+  settle: (...job) => inTime(settle(...job)),
 
   open: async () => {
     await openURL(
@@ -92,3 +106,11 @@ export const calendar: DeviceCalendar | undefined = {
     );
   },
 };
+
+/**
+ * Missing on web, and where Expo Go lacks the native module. Loading it there
+ * would end the app: Metro reports a failed `require` as fatal, caught or not.
+ */
+export const calendar = requireOptionalNativeModule("ExpoCalendar")
+  ? deviceCalendar
+  : undefined;

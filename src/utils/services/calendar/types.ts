@@ -1,16 +1,27 @@
-export type CalendarEvent = {
+/** "yyyy-MM-dd" for a whole day, or an ISO instant. */
+export type When = { day: string } | { instant: string };
+
+export type CalendarEvent = { title: string; notes: string; when: When };
+
+/** Where a record's event may be: under an id that it had, or at a time. */
+export type Trace = {
   /** Written into the event, which is how the app knows it as its own. */
   recordId: string;
-  title: string;
-  notes: string;
-  /** "yyyy-MM-dd" for a whole day, or an ISO instant. */
-  when: { day: string } | { instant: string };
+  eventId: string;
+  when: When;
 };
 
 export type DeviceCalendar = {
+  hasAccess: () => Promise<boolean>;
   requestAccess: () => Promise<boolean>;
-  /** Updates the record's event, or creates one. Resolves to the event's id. */
-  put: (eventId: string | null, event: CalendarEvent) => Promise<string>;
-  remove: (eventId: string, recordId: string) => Promise<void>;
+  /**
+   * Leaves the record with `event` alone, or with none, wherever its traces lead.
+   * Resolves to the event's id.
+   */
+  settle: (
+    recordId: string,
+    traces: readonly Trace[],
+    event: CalendarEvent | undefined,
+  ) => Promise<string | undefined>;
   open: () => Promise<void>;
 };

@@ -35,10 +35,12 @@ const schedule = async (
   // Android would schedule without permission, and then show nothing.
   if (!(await Notifications.getPermissionsAsync()).granted) return null;
   await createChannel();
+  // With a time that has come, iOS throws and Android shows nothing.
+  const isDue = "date" in trigger && +trigger.date <= Date.now();
   return Notifications.scheduleNotificationAsync({
     identifier: id,
     content: { title, body, sound: true },
-    trigger: { ...trigger, channelId },
+    trigger: isDue ? { channelId } : { ...trigger, channelId },
   });
 };
 
@@ -69,11 +71,18 @@ export const notifier: Notifier = {
 
   permission: async () => {
     const { granted } = await Notifications.getPermissionsAsync();
-    const exact = isAndroid
-      ? await Notifications.getExactAlarmPermissionsAsync()
-      : undefined;
+    const [exact, channel] = isAndroid
+      ? await Promise.all([
+          Notifications.getExactAlarmPermissionsAsync(),
+          Notifications.getNotificationChannelAsync(channelId),
+        ])
+      : [];
+    const { NONE, DEFAULT } = Notifications.AndroidImportance;
+    const importance = channel?.importance ?? DEFAULT;
     return {
-      isGranted: granted,
+      // The permission stays granted when the user turns the channel off.
+      isGranted: granted && importance !== NONE,
+      isAudible: importance >= DEFAULT,
       // Where the permission cannot be asked for, a warning would not help.
       isExact: !exact || exact.granted || !exact.canAskAgain,
     };

@@ -4,17 +4,16 @@ import {
   type Notice,
   type Notifier,
 } from "@/utils/services/notifier/types";
+import { runAt } from "@/utils/services/timers";
 import { t } from "@/utils/translates/i18n";
 
-// Short waits, since timers stop while a computer sleeps and overflow at 25 days.
-const LONGEST_WAIT_MS = 30_000;
-
-const timers = new Map<string, ReturnType<typeof setTimeout>>();
+/** What cancels each alarm, by its id. */
+const alarms = new Map<string, () => void>();
 let openListener: ((id: string) => void) | undefined;
 
 const cancel = async (id: string) => {
-  clearTimeout(timers.get(id));
-  timers.delete(id);
+  alarms.get(id)?.();
+  alarms.delete(id);
 };
 
 const show = async ({ id, title, body }: Notice) => {
@@ -29,17 +28,12 @@ const show = async ({ id, title, body }: Notice) => {
 
 const setAlarm = (at: Date, notice: Notice, then?: () => void): string => {
   void cancel(notice.id);
-  const wait = () => {
-    const left = at.getTime() - Date.now();
-    if (left > 0) {
-      timers.set(notice.id, setTimeout(wait, Math.min(left, LONGEST_WAIT_MS)));
-      return;
-    }
-    timers.delete(notice.id);
+  const ring = () => {
+    alarms.delete(notice.id);
     then?.();
     void show(notice);
   };
-  wait();
+  alarms.set(notice.id, runAt(at.getTime(), ring));
   return notice.id;
 };
 
@@ -56,8 +50,8 @@ export const notifier: Notifier = {
   schedule: async (at, notice) => setAlarm(at, notice),
   scheduleMonthly: async (day, notice) => setMonthlyAlarm(day, notice),
   cancel,
-  scheduledIds: async () => [...timers.keys()],
-  permission: async () => ({ isGranted: true, isExact: true }),
+  scheduledIds: async () => [...alarms.keys()],
+  permission: async () => ({ isGranted: true, isAudible: true, isExact: true }),
   requestPermission: async () => undefined,
   requestExactTiming: async () => undefined,
   onOpen: (listener) => {

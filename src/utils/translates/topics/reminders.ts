@@ -36,6 +36,7 @@ const en = {
     dueAt: "Due {{due}}",
     failed: "Could not set the reminders",
     denied: "Notifications are off, so this reminder will not appear.",
+    silent: "Notifications are silent, so this reminder will make no sound.",
     openSettings: "Open system settings",
     inexact: "This phone may show reminders up to an hour late.",
     allowExact: "Allow exact alarms",
@@ -45,11 +46,10 @@ const en = {
     title: "Device calendar",
     add: "Add to device calendar",
     syncHint: "A calendar that syncs to an account uploads this text.",
-    denied: "Calendar access is off. Allow it in system settings.",
     failed: "Could not update the device calendar",
     open: "Open device calendar",
     notOpened: "No calendar app could be opened",
-    unavailable: "A browser has no device calendar.",
+    unavailable: "The device calendar needs the installed phone app.",
   },
   problem: {
     badDate: "“{{text}}” is not a date. Write it as 2021-07-14.",
@@ -62,7 +62,9 @@ const en = {
     badOffset: "“{{text}}” is not a reminder. Use 0, 10, 30, 60, 120 or none.",
     badStatus: "“{{text}}” is neither done nor open.",
     noCalendar: "This device has no calendar that can be written to.",
-    calendarFailed: "Check the calendar permission in system settings.",
+    calendarDenied: "Calendar access is off. Allow it in system settings.",
+    calendarSilent: "The calendar did not answer. The app will try again.",
+    calendarFailed: "Your change is saved here. The app will try again.",
   },
 } as const;
 
@@ -103,6 +105,8 @@ const es: Translation<typeof en> = {
     failed: "No se pudieron programar los recordatorios",
     denied:
       "Las notificaciones están desactivadas, así que este recordatorio no aparecerá.",
+    silent:
+      "Las notificaciones están silenciadas, así que este recordatorio no sonará.",
     openSettings: "Abrir ajustes del sistema",
     inexact:
       "Este teléfono puede mostrar los recordatorios hasta una hora tarde.",
@@ -114,12 +118,11 @@ const es: Translation<typeof en> = {
     title: "Calendario del dispositivo",
     add: "Añadir al calendario del dispositivo",
     syncHint: "Un calendario sincronizado con una cuenta sube este texto.",
-    denied:
-      "No hay acceso al calendario. Permítelo en los ajustes del sistema.",
     failed: "No se pudo actualizar el calendario",
     open: "Abrir el calendario",
     notOpened: "No se pudo abrir ninguna app de calendario",
-    unavailable: "Un navegador no tiene calendario del dispositivo.",
+    unavailable:
+      "El calendario del dispositivo necesita la app instalada en el teléfono.",
   },
   problem: {
     badDate: "«{{text}}» no es una fecha. Escríbela como 2021-07-14.",
@@ -134,8 +137,11 @@ const es: Translation<typeof en> = {
     badStatus: "«{{text}}» no es done (hecha) ni open (pendiente).",
     noCalendar:
       "Este dispositivo no tiene ningún calendario en el que se pueda escribir.",
+    calendarDenied:
+      "No hay acceso al calendario. Permítelo en los ajustes del sistema.",
+    calendarSilent: "El calendario no respondió. La app lo intentará de nuevo.",
     calendarFailed:
-      "Revisa el permiso del calendario en los ajustes del sistema.",
+      "El cambio está guardado aquí. La app lo intentará de nuevo.",
   },
 };
 
