@@ -25,10 +25,10 @@ export const wholeWordOffsets = (
   { spaced, loneLetters }: Words,
   needle: string,
 ): number[] => {
-  // One letter matches most records, which leaves no time for a second scan.
-  if (needle.length === 1)
-    return loneLetters.filter((at) => text[at] === needle);
   const word = `${toSpaced(needle)} `;
+  // One letter matches most records, which leaves no time for a second scan.
+  if (word[1] === needle)
+    return loneLetters.filter((at) => text[at] === needle);
   const offsets: number[] = [];
   let at = spaced.indexOf(word);
   for (; at >= 0; at = spaced.indexOf(word, at + 1)) {
