@@ -4,6 +4,7 @@ import { I18nextProvider } from "react-i18next";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { AppearanceProvider } from "@/context/AppearanceProvider";
+import { TapGuard } from "@/context/TapGuard";
 import { i18n } from "@/utils/translates/i18n";
 
 type ProvidersProps = { children: ReactNode };
@@ -14,7 +15,9 @@ export const Providers = ({ children }: ProvidersProps) => (
     <SafeAreaProvider>
       <KeyboardProvider>
         <I18nextProvider i18n={i18n}>
-          <AppearanceProvider>{children}</AppearanceProvider>
+          <TapGuard>
+            <AppearanceProvider>{children}</AppearanceProvider>
+          </TapGuard>
         </I18nextProvider>
       </KeyboardProvider>
     </SafeAreaProvider>

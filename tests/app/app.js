@@ -10,6 +10,7 @@ import { Animated } from "react-native";
 import { App } from "@/app/App";
 import { SECTIONS } from "@/features/Backup/services/sections";
 import { useFeedback } from "@/utils/services/feedback";
+import { DEFINITIONS, recordsOf } from "../fixtures/transfer";
 import { disk } from "../standIns/asyncStorage";
 
 // No native side runs a fade here, so a toast would stay transparent.
@@ -43,6 +44,14 @@ export const launch = async () => {
   });
 };
 
+/** Starts the app with these entries stored, each as "key|value|category". */
+export const launchWith = (...lines) => {
+  const cells = lines.map((line) => line.split("|"));
+  const stored = recordsOf(DEFINITIONS.dictionary, cells);
+  disk.set("dictionary", JSON.stringify(stored));
+  return launch();
+};
+
 export const restart = async () => {
   await screen.unmount();
   disk.restart();
@@ -60,12 +69,12 @@ export const flip = async (name, isOn) => {
   await settle();
 };
 
+export const field = (label) =>
+  screen.getAllByLabelText(label).find(({ type }) => type === "TextInput");
+
 export const fill = async (fields) => {
   for (const [label, text] of Object.entries(fields)) {
-    const [input] = screen
-      .getAllByLabelText(label)
-      .filter(({ type }) => type === "TextInput");
-    await fireEvent.changeText(input, text);
+    await fireEvent.changeText(field(label), text);
   }
   await settle();
 };
@@ -90,3 +99,5 @@ export const rows = () => {
     .sort((a, b) => topOf(a) - topOf(b))
     .map(linesOf);
 };
+
+export const keys = () => rows().map(([key]) => key);

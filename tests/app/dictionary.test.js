@@ -2,9 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { disk } from "../standIns/asyncStorage";
 import { picker } from "../standIns/documentPicker";
 import { shareDialog } from "../standIns/sharing";
-import { add, fill, launch, restart, rows, tap } from "./app";
-
-const keys = () => rows().map(([key]) => key);
+import { add, fill, keys, launch, restart, rows, tap } from "./app";
 
 test("words are added, found, edited outside the app and kept over a restart", async () => {
   await launch();

@@ -86,6 +86,29 @@ test("arrows walk a long list in order, and Tab leaves it", async ({ app }) => {
   await expect(app.page.locator('[role="list"] :focus')).toHaveCount(0);
 });
 
+test("keys alone select entries and move them, and Escape ends a selection", async ({
+  app,
+}) => {
+  await app.importText(table(["ant", "a"], ["bee", "b"], ["cow", "c"]));
+  const startSelection = async () => {
+    await activate(app, "Sort and select");
+    await activate(app, "Select entries");
+    await app.expectText("0 selected");
+  };
+  await startSelection();
+  await press(app, "Escape");
+  await expect(app.page.getByRole("checkbox")).toHaveCount(0);
+
+  await startSelection();
+  await reach(app, app.row("ant").getByRole("checkbox"));
+  await press(app, "Space", "ArrowDown", "ArrowDown", "Space");
+  await activate(app, "Move");
+  await type(app, "Category", "Farm");
+  await activate(app, "Move", app.dialog);
+  await app.choose("Farm · 2");
+  await app.expectKeys(["ant", "cow"]);
+});
+
 test("keys alone import with a choice, and export a category", async ({
   app,
 }) => {

@@ -6,6 +6,23 @@ const WORDS = table(
   ["photosynthesis", "how plants turn light into sugar #exam", "Biology"],
 );
 
+const tourTidying = async (app, look) => {
+  await app.tap("Sort and select");
+  await look("sort and select");
+  await app.answer("Select entries");
+  await app.tap("Select all");
+  await look("selection");
+  await app.tap("Cancel selection");
+  await app.goTo("Settings");
+  await app.tap("Delete category");
+  await app.choose("Biology · 1");
+  await look("category to delete");
+  await app.answer("Continue");
+  await look("delete category question");
+  await app.answer("Cancel");
+  await app.goTo("Dictionary");
+};
+
 const tourEntries = async (app, look) => {
   await look("empty list");
   await app.importText(WORDS);
@@ -13,12 +30,19 @@ const tourEntries = async (app, look) => {
   await app.tap("Jump to a letter");
   await look("letter index");
   await app.answer("Cancel");
+  await tourTidying(app, look);
   await app.search("#");
   await look("tag suggestions");
   await app.search("zebra");
   await expect(app.rows).toHaveCount(0);
   await look("no match");
+  await app.search("barely");
+  await expect(app.rows).toHaveCount(1);
+  await look("close matches");
+  await app.choose("Biology · 1");
   await app.search("bar");
+  await look("matches in other categories");
+  await app.tap("1 more in another category");
   await expect(app.rows).toHaveCount(1);
   await app.tap("Move to category");
   await look("move results");

@@ -64,7 +64,8 @@ export const EditorScreen = ({
         />
       </View>
       <KeyboardAwareScrollView
-        bottomOffset={32}
+        // Room for the suggestions under a field.
+        bottomOffset={88}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[base.form, homeBar]}
       >

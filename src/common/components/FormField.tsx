@@ -61,7 +61,10 @@ export const FormField = <Form extends FieldValues>({
     value: field.value as string,
     onChangeText: (text: string) =>
       field.onChange(isWrapping ? text.replace(/[\r\n]+/g, " ") : text),
-    inputRef: field.ref,
+    inputRef: (input: unknown) => {
+      field.ref(input);
+      props.inputRef?.(input);
+    },
     error: fieldState.error?.message,
   };
   return categories ? (

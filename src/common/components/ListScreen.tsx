@@ -1,14 +1,17 @@
-import type { FlashListRef, ListRenderItem } from "@shopify/flash-list";
-import { type ReactNode, type RefObject, useEffect, useRef } from "react";
+import type { ListRenderItem } from "@shopify/flash-list";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, ScrollView, View } from "react-native";
 import { ActivityIndicator, Text } from "react-native-paper";
+import { ActionButton } from "@/common/components/ActionButton";
 import { CategoryChips } from "@/common/components/CategoryChips";
-import { LongList } from "@/common/components/LongList";
+import { LongList, type RowTarget } from "@/common/components/LongList";
 import { ScreenFrame } from "@/common/components/ScreenFrame";
 import { Toolbar, type ToolbarProps } from "@/common/components/Toolbar";
 import type { RecordList } from "@/common/hooks/useRecordList";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import { TITLE_ROOM } from "@/common/styles/useToolbarStyles";
+import { useAppearance } from "@/context/AppearanceProvider";
 import type { StoredRecord } from "@/core/records/types";
 
 type ListScreenProps<Item extends StoredRecord, Row> = Pick<
@@ -20,11 +23,13 @@ type ListScreenProps<Item extends StoredRecord, Row> = Pick<
   transfer: { onImport: () => void; onExport: () => void; sheet: ReactNode };
   rows: readonly Row[];
   renderRow: ListRenderItem<Row>;
-  listRef?: RefObject<FlashListRef<Row> | null>;
+  target?: RowTarget;
   columns?: number;
   /** Stands beside the category chips. */
   tool?: ReactNode;
   noMatchAction?: ReactNode;
+  /** Stands under the list. In a short window, the toolbar makes room for it. */
+  bar?: ReactNode;
 };
 
 const keyOfRow = (row: StoredRecord | string) =>
@@ -40,27 +45,29 @@ export const ListScreen = <
   transfer,
   rows,
   renderRow,
-  listRef,
+  target,
   columns,
   tool,
   noMatchAction,
+  bar,
   ...toolbar
 }: ListScreenProps<Item, Row>) => {
   const { t } = useTranslation();
   const base = useBaseStyles();
-  const ownRef = useRef<FlashListRef<Row>>(null);
-  const ref = listRef ?? ownRef;
+  const { isShort } = useAppearance();
   const { name } = list.section.definition;
-  useEffect(
-    () => ref.current?.scrollToOffset({ offset: 0, animated: false }),
-    [ref, list.needle, list.category],
-  );
+  // Only past the title's own height, or the room gained would scroll it back.
+  const [isScrolled, setIsScrolled] = useState(false);
+  if (isScrolled && rows.length === 0) setIsScrolled(false);
+  const hasRoom = !(isShort && bar);
   const isUnreadable = list.status === "unreadable";
   return (
     <ScreenFrame>
       <Toolbar
         title={t(`${name}.title`)}
-        onSearch={list.searchSoon}
+        typed={list.typed}
+        hasTitle={hasRoom && !isScrolled}
+        hasButtons={hasRoom}
         onImport={transfer.onImport}
         onExport={transfer.onExport}
         {...toolbar}
@@ -83,11 +90,24 @@ export const ListScreen = <
           {t("storage.unreadable")}
         </Text>
       )}
+      {list.elsewhere > 0 && (
+        <View style={base.listRow}>
+          <ActionButton
+            isTight
+            label={t("list.elsewhere", { count: list.elsewhere })}
+            onPress={() => list.setCategory(undefined)}
+          />
+        </View>
+      )}
       {rows.length > 0 ? (
-        <View role="list" style={base.fill}>
+        <View role="list" aria-label={t(`${name}.title`)} style={base.fill}>
           <LongList
             key={columns}
-            ref={ref}
+            subject={[list.needle, list.category, list.isNewestFirst].join()}
+            target={target}
+            onScroll={({ nativeEvent }) =>
+              setIsScrolled(nativeEvent.contentOffset.y > TITLE_ROOM)
+            }
             data={rows}
             renderItem={renderRow}
             keyExtractor={keyOfRow}
@@ -104,7 +124,8 @@ export const ListScreen = <
           {list.isLoading ? (
             <ActivityIndicator aria-label={t("list.loading")} />
           ) : (
-            !isUnreadable && (
+            !isUnreadable &&
+            list.elsewhere === 0 && (
               <Text style={base.muted}>
                 {t(
                   list.records.length === 0 ? `${name}.empty` : "list.noMatch",
@@ -115,6 +136,7 @@ export const ListScreen = <
           {!list.isLoading && noMatchAction}
         </ScrollView>
       )}
+      {bar}
       {transfer.sheet}
     </ScreenFrame>
   );

@@ -6,10 +6,12 @@ import { create } from "zustand";
 import { FocusView } from "@/common/components/FocusView";
 import { FADE_IN } from "@/common/styles/fade";
 import { useOverlayStyles } from "@/common/styles/useOverlayStyles";
+import { absorbSecondTap } from "@/context/TapGuard";
 import { captureBack, coveredProps } from "@/utils/services/browser/page";
 
 /** The open sheets and dialogs; only the last can be reached. */
 export const useOverlays = create<{ ids: string[] }>(() => ({ ids: [] }));
+useOverlays.subscribe(absorbSecondTap);
 
 type OverlayProps = { title: string; onClose: () => void; children: ReactNode };
 

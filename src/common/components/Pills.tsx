@@ -1,5 +1,6 @@
 import { FlatList, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
+import { useKeptInSight } from "@/common/hooks/useKeptInSight";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
 import { useControlStyles } from "@/common/styles/useControlStyles";
 
@@ -27,8 +28,12 @@ export const Pills = <Value,>({
 }: PillsProps<Value>) => {
   const styles = useControlStyles();
   const base = useBaseStyles();
+  const chosenAt = isMenu
+    ? -1
+    : options.findIndex(({ value }) => value === chosen);
+  const { listProps, onDrawn } = useKeptInSight<PillOption<Value>>(chosenAt);
   const renderPill = (option: PillOption<Value>, index: number) => {
-    const isChosen = !isMenu && option.value === chosen;
+    const isChosen = index === chosenAt;
     return (
       <TouchableRipple
         key={index}
@@ -40,6 +45,9 @@ export const Pills = <Value,>({
         style={[styles.pillTarget, isScrolling && styles.pillInStrip]}
       >
         <Text
+          // Drawn anew once chosen, so that it reports its layout.
+          key={String(isChosen)}
+          onLayout={isChosen && isScrolling ? onDrawn : undefined}
           numberOfLines={isScrolling ? 1 : undefined}
           style={[styles.pill, isChosen && styles.pillChosen]}
         >
@@ -52,6 +60,7 @@ export const Pills = <Value,>({
   return isScrolling ? (
     <FlatList
       horizontal
+      {...listProps}
       role={role}
       aria-label={label}
       data={options}

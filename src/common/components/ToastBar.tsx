@@ -3,6 +3,7 @@ import { Snackbar, Text } from "react-native-paper";
 import { ActionButton } from "@/common/components/ActionButton";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
 import { useOverlayStyles } from "@/common/styles/useOverlayStyles";
+import { absorbSecondTap } from "@/context/TapGuard";
 import { hideToast, useFeedback } from "@/utils/services/feedback";
 
 /** The current toast. It takes room of its own, so it covers no row or button. */
@@ -13,6 +14,7 @@ export const ToastBar = () => {
   if (!toast) return null;
   const { id, message, detail, action } = toast;
   const handleAction = () => {
+    absorbSecondTap();
     hideToast();
     action?.onPress();
   };

@@ -4,6 +4,7 @@ import { type DefaultValues, type FieldValues, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { findRecord } from "@/common/services/section/actions";
 import type { Section } from "@/common/services/section/createSection";
+import { absorbSecondTap } from "@/context/TapGuard";
 import type { StoredRecord } from "@/core/records/types";
 import { warnBeforeClosing } from "@/utils/services/browser/page";
 import { ask } from "@/utils/services/feedback";
@@ -36,23 +37,21 @@ export const useEditor = <Form extends FieldValues>(
 
   const leave = () => {
     isSettled.current = true;
+    absorbSecondTap();
     navigation.goBack();
   };
-  const saveThen = (next: (values: Form) => void) =>
+  const submit = (action: (values: Form) => Promise<unknown>) =>
     form.handleSubmit(async (values) => {
       if (isSaving.current || isSettled.current) return;
       isSaving.current = true;
-      const saved = await save(values).finally(
-        () => (isSaving.current = false),
-      );
-      if (saved) next(values);
+      await action(values).finally(() => (isSaving.current = false));
     })();
   return {
     form,
     control: form.control,
     leave,
-    saveThen,
-    handleSave: () => saveThen(leave),
+    submit,
+    handleSave: () => submit(async (values) => (await save(values)) && leave()),
   };
 };
 

@@ -1,12 +1,16 @@
-import debounce from "lodash/debounce";
-import { useEffect, useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
+import { useQuery } from "@/common/hooks/useQuery";
 import { useSearchIndex } from "@/common/hooks/useSearchIndex";
 import type { Section } from "@/common/services/section/createSection";
-import { type Categorised, countCategories } from "@/core/records/categories";
+import {
+  type Categorised,
+  type CategoryMark,
+  countCategories,
+  followCategory,
+} from "@/core/records/categories";
+import { newestFirst } from "@/core/records/newestFirst";
 import type { StoredRecord } from "@/core/records/types";
 import { search, toNeedle } from "@/core/search/search";
-
-const SEARCH_DELAY_MS = 150;
 
 export const categoriesOf = (records: readonly StoredRecord[]) =>
   countCategories(
@@ -14,6 +18,22 @@ export const categoriesOf = (records: readonly StoredRecord[]) =>
       ? (records as readonly (StoredRecord & Categorised)[])
       : [],
   );
+
+/** The chosen chip, which follows its category through a rename. */
+const useChosenCategory = (records: readonly StoredRecord[]) => {
+  const [mark, setMark] = useState<CategoryMark>();
+  const category = useMemo(
+    () => followCategory(mark, records),
+    [mark, records],
+  );
+  const setCategory = useCallback(
+    (name: string | undefined) =>
+      setMark(name === undefined ? undefined : { name, records }),
+    [records],
+  );
+  if (category !== mark?.name) setCategory(category);
+  return { category, setCategory };
+};
 
 export type RecordList<Item extends StoredRecord> = ReturnType<
   typeof useRecordList<Item>
@@ -25,27 +45,29 @@ export const useRecordList = <Item extends StoredRecord>(
 ) => {
   const rules = section.definition;
   const { records, status } = section.useStore();
-  const [query, setQuery] = useState("");
-  const [chosenCategory, setCategory] = useState<string>();
-  const searchSoon = useMemo(() => debounce(setQuery, SEARCH_DELAY_MS), []);
-  useEffect(() => () => searchSoon.cancel(), [searchSoon]);
+  const { typed, query } = useQuery();
+  const { category, setCategory } = useChosenCategory(records);
+  const [isNewestFirst, setIsNewestFirst] = useState(false);
 
   const categories = useMemo(() => categoriesOf(records), [records]);
-  const category = categories.find(({ name }) => name === chosenCategory)?.name;
+  const ordered = useMemo(
+    () => (isNewestFirst ? newestFirst(records) : records),
+    [records, isNewestFirst],
+  );
   const needle = useMemo(() => toNeedle(query), [query]);
-  const index = useSearchIndex(records, rules, needle !== "");
+  const { index, basis } = useSearchIndex(ordered, rules, needle !== "");
   const found = useMemo(
     () => (needle ? search(index, needle, rules) : undefined),
     [index, needle, rules],
   );
   const results = useMemo(() => {
-    const all = found ?? records;
+    const all = found ?? ordered;
     return category === undefined
       ? all
       : all.filter(
           (record) => "category" in record && record.category === category,
         );
-  }, [found, records, category]);
+  }, [found, ordered, category]);
   const isLoading =
     status === "loading" ||
     (!!needle && index.length === 0 && records.length > 0);
@@ -55,9 +77,16 @@ export const useRecordList = <Item extends StoredRecord>(
     status,
     isLoading,
     results,
+    /** False while the results are still of the records before a change. */
+    isCurrent: !needle || basis === ordered,
+    /** How many matches the chosen category hides. */
+    elsewhere: found ? found.length - results.length : 0,
+    index,
+    typed,
     query,
     needle,
-    searchSoon,
+    isNewestFirst,
+    setIsNewestFirst,
     categories,
     category,
     setCategory,

@@ -1,11 +1,13 @@
 import { useEffect, useState } from "react";
 import { createStore, useStore } from "zustand";
+import { startWork } from "@/common/services/startWork";
 import type { RecordRules, StoredRecord } from "@/core/records/types";
 import { buildIndex, type SearchIndex } from "@/core/search/searchIndex";
-import { nextTask } from "@/utils/services/nextTask";
-import { Cancelled, runPaced } from "@/utils/services/pacing";
 
-const NO_INDEX: SearchIndex<never> = [];
+/** An index, and the records that it was built from. */
+type Indexed<Item> = { index: SearchIndex<Item>; basis?: readonly Item[] };
+
+const NO_INDEX: Indexed<never> = { index: [] };
 
 /**
  * Keeps the records' search index ready. It is handed out only `isInUse`, so
@@ -15,23 +17,15 @@ export const useSearchIndex = <Item extends StoredRecord>(
   records: readonly Item[],
   rules: RecordRules<Item>,
   isInUse: boolean,
-): SearchIndex<Item> => {
-  const [store] = useState(() =>
-    createStore<SearchIndex<Item>>(() => NO_INDEX),
-  );
+): Indexed<Item> => {
+  const [store] = useState(() => createStore<Indexed<Item>>(() => NO_INDEX));
   // Folded after the rows are drawn, and then only where they changed.
-  useEffect(() => {
-    const stop = new AbortController();
-    const build = buildIndex(records, rules, store.getState());
-    nextTask()
-      .then(() => runPaced(build, { signal: stop.signal }))
-      .then(
-        (built) => store.setState(built, true),
-        (error: unknown) => {
-          if (!(error instanceof Cancelled)) throw error;
-        },
-      );
-    return () => stop.abort();
-  }, [store, records, rules]);
-  return useStore(store, (index) => (isInUse ? index : NO_INDEX));
+  useEffect(
+    () =>
+      startWork(buildIndex(records, rules, store.getState().index), (index) =>
+        store.setState({ index, basis: records }),
+      ),
+    [store, records, rules],
+  );
+  return useStore(store, (indexed) => (isInUse ? indexed : NO_INDEX));
 };

@@ -62,7 +62,8 @@ export const useControlStyles = createStyleHook(({ colors }) =>
     },
     pillChosen: {
       borderColor: colors.primary,
-      backgroundColor: colors.accent,
+      backgroundColor: colors.chosen,
+      color: colors.onChosen,
     },
     pillStrip: { flexGrow: 0, flexShrink: 1 },
     pillGap: { gap: 8 },

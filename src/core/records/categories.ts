@@ -1,4 +1,4 @@
-import { compareAlphabetically } from "@/utils/functions/collation";
+import { compareNames } from "@/utils/functions/collation";
 
 export type CategoryCount = { name: string; count: number };
 export type Categorised = { category: string };
@@ -21,7 +21,7 @@ export const countCategories = (
     current.count++;
   });
   const counts = [...byName.values()].sort((a, b) =>
-    compareAlphabetically(a.name, b.name),
+    compareNames(a.name, b.name),
   );
   countsByList.set(records, counts);
   return counts;
@@ -54,3 +54,20 @@ export const spellCategory = (
   records: readonly Categorised[],
   name: string,
 ): string => createCategorySpeller(countCategories(records))(name);
+
+type Filed = readonly { id: string; category?: string }[];
+
+/** A category, and the records as they were when it had this name. */
+export type CategoryMark = { name: string; records: Filed };
+
+/** What a category is called now: by its name, or else by where its records went. */
+export const followCategory = (
+  mark: CategoryMark | undefined,
+  records: Filed,
+): string | undefined => {
+  if (!mark) return undefined;
+  const isInIt = ({ category }: Filed[number]) => category === mark.name;
+  if (records.some(isInIt)) return mark.name;
+  const ids = new Set(mark.records.filter(isInIt).map(({ id }) => id));
+  return records.find(({ id }) => ids.has(id))?.category;
+};

@@ -11,6 +11,8 @@ const light = {
   outline: "#64748b",
   error: "#b91c1c",
   highlight: "#ddd6fe",
+  chosen: "#7c3aed",
+  onChosen: "#ffffff",
   tabBar: "#7c3aed",
   onTabBar: "#ede9fe",
 };
@@ -28,6 +30,8 @@ const dark: typeof light = {
   outline: "#64748b",
   error: "#fca5a5",
   highlight: "#5b21b6",
+  chosen: "#5b21b6",
+  onChosen: "#ffffff",
   tabBar: "#5b21b6",
   onTabBar: "#ede9fe",
 };

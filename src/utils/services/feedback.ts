@@ -14,15 +14,24 @@ export type Question = {
   title: string;
   detail?: string;
   confirmLabel: string;
+  /** A second way to go ahead, which `askWhich` tells apart. */
+  otherLabel?: string;
   /** `null` for a notice that has only one answer. */
   cancelLabel?: string | null;
   isDestructive?: boolean;
 };
 
+export type Answer = "confirm" | "other" | "cancel";
+
+export type OpenQuestion = Question & {
+  id: number;
+  answer: (given: Answer) => void;
+};
+
 type Feedback = {
   toast: (Toast & { id: number }) | undefined;
   /** The first is on screen. */
-  questions: (Question & { answer: (isConfirmed: boolean) => void })[];
+  questions: OpenQuestion[];
 };
 
 export const useFeedback = create<Feedback>(() => ({
@@ -30,26 +39,31 @@ export const useFeedback = create<Feedback>(() => ({
   questions: [],
 }));
 
-let toastCount = 0;
+let lastId = 0;
 
 export const showToast = (toast: Toast): void =>
-  useFeedback.setState({ toast: { ...toast, id: ++toastCount } });
+  useFeedback.setState({ toast: { ...toast, id: ++lastId } });
 
 export const hideToast = (): void => useFeedback.setState({ toast: undefined });
 
-/** Shows a dialog, and resolves to whether the user confirmed. */
-export const ask = (question: Question): Promise<boolean> =>
+/** Shows a dialog, and resolves to the user's answer. */
+export const askWhich = (question: Question): Promise<Answer> =>
   new Promise((resolve) => {
-    const answer = (isConfirmed: boolean) => {
+    const id = ++lastId;
+    const answer = (given: Answer) => {
       useFeedback.setState(({ questions }) => ({
-        questions: questions.filter((open) => open.answer !== answer),
+        questions: questions.filter((open) => open.id !== id),
       }));
-      resolve(isConfirmed);
+      resolve(given);
     };
     useFeedback.setState(({ questions }) => ({
-      questions: [...questions, { ...question, answer }],
+      questions: [...questions, { ...question, id, answer }],
     }));
   });
+
+/** Shows a dialog, and resolves to whether the user confirmed. */
+export const ask = async (question: Question): Promise<boolean> =>
+  (await askWhich(question)) === "confirm";
 
 export const tell = (title: string, detail?: string): Promise<boolean> =>
   ask({ title, detail, confirmLabel: t("action.ok"), cancelLabel: null });

@@ -2,7 +2,7 @@ import type { Section } from "@/common/services/section/createSection";
 import { offerUndo } from "@/common/services/section/undo";
 import { createIdSource } from "@/core/records/identity";
 import { editedRecord, lastChange, newRecord } from "@/core/records/record";
-import type { Fields, UndoRecord, StoredRecord } from "@/core/records/types";
+import type { Fields, StoredRecord } from "@/core/records/types";
 import type { Target } from "@/core/sections/types";
 import { Refusal } from "@/utils/functions/problem";
 import { abridge, firstLine } from "@/utils/functions/text";
@@ -15,10 +15,18 @@ export const findRecord = <Item extends StoredRecord>(
 ): Item | undefined =>
   id === undefined ? undefined : records.find((record) => record.id === id);
 
+/** Returns a test of whether a record is one of these, in any version. */
+export const isAmong = (records: readonly StoredRecord[]) => {
+  const ids = new Set(records.map(({ id }) => id));
+  return ({ id }: StoredRecord): boolean => ids.has(id);
+};
+
 type Draft<Item> = {
   fields: Fields<Item>;
-  /** Another record that this one takes the place of. */
+  /** Another record that gets the fields, while the opened one is removed. */
   displaced?: Item;
+  /** Where given, a toast says this and offers Undo. */
+  undoMessage?: string;
 };
 
 /**
@@ -36,44 +44,64 @@ export const saveRecord = async <Item extends StoredRecord>(
     if (!(await ask({ title, confirmLabel: t("action.overwrite") }))) return;
   }
   let saved: Item | undefined;
-  const change = section.change((records, stamp) => {
+  let undoMessage: string | undefined;
+  const pending = section.change((records, stamp) => {
     const current = findRecord(records, opened?.id);
     if (current && seen && lastChange(current) !== lastChange(seen)) {
       throw new Refusal({ code: "changedMeanwhile" });
     }
     const id = current?.id ?? createIdSource(stamp)();
-    const { fields, displaced } = toDraft({ id, stamp, current }, records);
-    const kept = current ?? displaced;
+    const draft = toDraft({ id, stamp, current }, records);
+    const { fields, displaced } = draft;
+    undoMessage = draft.undoMessage;
+    const kept = displaced ?? current;
     saved = kept
       ? editedRecord(kept, fields, stamp)
       : newRecord(id, fields, stamp);
     return {
       [kept ? "updated" : "added"]: [saved],
-      removed: current && displaced ? [displaced] : [],
+      removed: current && displaced ? [current] : [],
     };
   });
-  return (await reportFailure(change)) && saved;
+  const change = await reportFailure(pending);
+  if (change && undoMessage) offerUndo(section, change, undoMessage);
+  return change && saved;
 };
 
-/** Asks first. Resolves to its undo record once the record is gone. */
-export const deleteRecord = async <Item extends StoredRecord>(
+/** Resolves to the change, or to nothing if it was not saved. */
+export const removeChosen = <Item extends StoredRecord>(
   section: Section<Item>,
-  id: string,
-  name: string,
-): Promise<UndoRecord<Item> | undefined> => {
+  isChosen: (record: Item) => boolean,
+) =>
+  reportFailure(
+    section.change((records) => ({ removed: records.filter(isChosen) })),
+  );
+
+/** Asks first. Resolves to the change once the chosen records are gone. */
+export const deleteChosen = async <Item extends StoredRecord>(
+  section: Section<Item>,
+  isChosen: (record: Item) => boolean,
+  { title, detail }: { title: string; detail: string },
+) => {
   const isConfirmed = await ask({
-    title: t(`${section.definition.name}.deleteQuestion`),
-    detail: abridge(firstLine(name), 200),
+    title,
+    detail: abridge(detail, 200),
     confirmLabel: t("action.delete"),
     isDestructive: true,
   });
-  if (!isConfirmed) return undefined;
-  return reportFailure(
-    section.change((records) => ({
-      removed: records.filter((record) => record.id === id),
-    })),
-  );
+  return isConfirmed ? removeChosen(section, isChosen) : undefined;
 };
+
+/** `deleteChosen` for one record, which the question calls by `name`. */
+export const deleteRecord = <Item extends StoredRecord>(
+  section: Section<Item>,
+  id: string,
+  name: string,
+) =>
+  deleteChosen(section, (record) => record.id === id, {
+    title: t(`${section.definition.name}.deleteQuestion`),
+    detail: firstLine(name),
+  });
 
 /** `deleteRecord`, with Undo on its toast. */
 export const deleteWithUndo: typeof deleteRecord = async (

@@ -11,14 +11,27 @@ import { useBaseStyles } from "@/common/styles/useBaseStyles";
 import type { DictEntry } from "@/core/sections/entry";
 import { dictionary } from "@/features/Dictionary/services/store";
 import { useEntryRowStyles } from "@/features/Dictionary/styles/useEntryRowStyles";
+import { localDay } from "@/utils/functions/dates";
 
 type EntryRowProps = {
   entry: DictEntry;
   needle: string;
-  onOpen: (id: string) => void;
+  /** Shows the day on which it was added. */
+  hasDay: boolean;
+  /** Given during a selection. */
+  isChecked: boolean | undefined;
+  onPress: (id: string) => void;
+  onLongPress: (id: string) => void;
 };
 
-export const EntryRow = ({ entry, needle, onOpen }: EntryRowProps) => {
+export const EntryRow = ({
+  entry,
+  needle,
+  hasDay,
+  isChecked,
+  onPress,
+  onLongPress,
+}: EntryRowProps) => {
   const { t } = useTranslation();
   const base = useBaseStyles();
   const styles = useEntryRowStyles();
@@ -26,12 +39,13 @@ export const EntryRow = ({ entry, needle, onOpen }: EntryRowProps) => {
   const [isRevealed, setIsRevealed] = useState(false);
   // A mouse swipe also fires the row's press.
   const isSwiped = useRef(false);
-  // A recycled row would keep the last entry's swipe.
+  const canSwipe = isChecked === undefined;
+  // A swipe would outlast the row's recycling, and the start of a selection.
   useEffect(() => {
     if (isSwiped.current) swipe.current?.reset();
     isSwiped.current = false;
     setIsRevealed(false);
-  }, [entry.id]);
+  }, [entry.id, canSwipe]);
   const handleDelete = () => {
     setIsRevealed(false);
     swipe.current?.close();
@@ -41,6 +55,7 @@ export const EntryRow = ({ entry, needle, onOpen }: EntryRowProps) => {
     <View role="listitem" style={base.listRow}>
       <Swipeable
         ref={swipe}
+        enabled={canSwipe}
         overshootRight={false}
         renderRightActions={() => <View style={styles.reveal} />}
         onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
@@ -52,7 +67,10 @@ export const EntryRow = ({ entry, needle, onOpen }: EntryRowProps) => {
           title={entry.key}
           detail={entry.value}
           needle={needle}
-          onPress={() => !isSwiped.current && onOpen(entry.id)}
+          aside={hasDay ? localDay(new Date(entry.createdAt)) : undefined}
+          isChecked={isChecked}
+          onPress={() => !isSwiped.current && onPress(entry.id)}
+          onLongPress={() => !isSwiped.current && onLongPress(entry.id)}
         />
       </Swipeable>
       {isRevealed && (

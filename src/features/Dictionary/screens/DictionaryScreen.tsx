@@ -1,35 +1,49 @@
-import type { FlashListRef, ListRenderItem } from "@shopify/flash-list";
-import { useCallback, useRef } from "react";
+import type { ListRenderItem } from "@shopify/flash-list";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/common/components/ActionButton";
 import { ListScreen } from "@/common/components/ListScreen";
+import type { RowTarget } from "@/common/components/LongList";
 import { useNavigate } from "@/common/hooks/useNavigate";
 import { useRecordList } from "@/common/hooks/useRecordList";
 import type { DictEntry } from "@/core/sections/entry";
+import { CloseMatches } from "@/features/Dictionary/components/CloseMatches";
 import { EntryRow } from "@/features/Dictionary/components/EntryRow";
-import { LetterIndex } from "@/features/Dictionary/components/LetterIndex";
-import { MoveResults } from "@/features/Dictionary/components/MoveResults";
+import { ListTools } from "@/features/Dictionary/components/ListTools";
+import { SelectionBar } from "@/features/Dictionary/components/SelectionBar";
+import { useSavedInSight } from "@/features/Dictionary/hooks/useSavedInSight";
+import { useSelection } from "@/features/Dictionary/hooks/useSelection";
 import { dictionary } from "@/features/Dictionary/services/store";
 import { useTransferSheets } from "@/features/Transfer/hooks/useTransferSheets";
 import { abridge } from "@/utils/functions/text";
 
-/** The entries from A to Z, or those that match the search. */
+/** The entries, or those that match the search. */
 export const DictionaryScreen = () => {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const list = useRecordList(dictionary);
-  const transfer = useTransferSheets(list);
-  const listRef = useRef<FlashListRef<DictEntry>>(null);
-  const { needle, results, category } = list;
+  const selection = useSelection(list.records);
+  const transfer = useTransferSheets(list, selection.entries);
+  const [target, setTarget] = useState<RowTarget>();
+  useSavedInSight(list, setTarget);
+  const { needle, results, category, isNewestFirst } = list;
+  const { ids, toggle } = selection;
+  const handlePress = useCallback(
+    (id: string) => (ids ? toggle(id) : navigate("EntryEditor", { id })),
+    [ids, toggle, navigate],
+  );
   const renderRow = useCallback<ListRenderItem<DictEntry>>(
     ({ item }) => (
       <EntryRow
         entry={item}
         needle={needle}
-        onOpen={(id) => navigate("EntryEditor", { id })}
+        hasDay={isNewestFirst}
+        isChecked={ids?.has(item.id)}
+        onPress={handlePress}
+        onLongPress={toggle}
       />
     ),
-    [needle, navigate],
+    [needle, isNewestFirst, ids, handlePress, toggle],
   );
   const handleAdd = useCallback(
     () => navigate("EntryEditor", { category }),
@@ -42,30 +56,50 @@ export const DictionaryScreen = () => {
       transfer={transfer}
       rows={results}
       renderRow={renderRow}
-      listRef={listRef}
+      target={target}
       tagged={list.records}
       count={t("dictionary.count", { total: list.records.length })}
       onAdd={handleAdd}
       tool={
-        needle ? (
-          <MoveResults entries={results} categories={list.categories} />
-        ) : (
-          <LetterIndex
-            entries={results}
-            onJump={(index) =>
-              listRef.current?.scrollToIndex({ index, animated: false })
-            }
-          />
-        )
+        <ListTools
+          list={list}
+          onJump={(index) => setTarget({ index, place: "top" })}
+          onSelect={() => selection.selectOnly(selection.entries ?? [])}
+        />
       }
       noMatchAction={
-        needle && !needle.startsWith("#") ? (
-          <ActionButton
-            mode="outlined"
-            label={t("dictionary.addQuery", { query: abridge(typedKey, 16) })}
-            onPress={() => navigate("EntryEditor", { typedKey, category })}
+        needle !== "" && (
+          <>
+            {!needle.startsWith("#") && (
+              <ActionButton
+                mode="outlined"
+                label={t("dictionary.addQuery", {
+                  query: abridge(typedKey, 16),
+                })}
+                onPress={() => navigate("EntryEditor", { typedKey, category })}
+              />
+            )}
+            {list.elsewhere === 0 && (
+              <CloseMatches
+                index={list.index}
+                needle={needle}
+                selectedIds={ids}
+                onPress={handlePress}
+                onLongPress={toggle}
+              />
+            )}
+          </>
+        )
+      }
+      bar={
+        selection.entries && (
+          <SelectionBar
+            entries={selection.entries}
+            onSelectAll={() => selection.selectOnly(results)}
+            onExport={transfer.onExport}
+            onEnd={selection.end}
           />
-        ) : null
+        )
       }
     />
   );

@@ -1,21 +1,22 @@
 import { useMemo, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { Text } from "react-native-paper";
 import { ActionButton } from "@/common/components/ActionButton";
 import { EditorScreen } from "@/common/components/EditorScreen";
 import { FormField } from "@/common/components/FormField";
 import { useEditor, useEditedRecord } from "@/common/hooks/useEditor";
+import { useFieldFocus } from "@/common/hooks/useFieldFocus";
 import { deleteWithUndo } from "@/common/services/section/actions";
-import { useBaseStyles } from "@/common/styles/useBaseStyles";
+import { absorbSecondTap } from "@/context/TapGuard";
 import { countCategories } from "@/core/records/categories";
-import { parseTags } from "@/core/records/tags";
-import { entryChecks } from "@/core/sections/entry";
+import { type DictEntry, entryChecks } from "@/core/sections/entry";
+import { ValueField } from "@/features/Dictionary/components/ValueField";
 import {
-  dictionary,
   type EntryForm,
   findClash,
+} from "@/features/Dictionary/services/clash";
+import {
+  dictionary,
   rememberedCategory,
   saveEntry,
   storedEntries,
@@ -33,30 +34,48 @@ export const EntryEditor = ({
   route: { params },
 }: ScreenProps<"EntryEditor">) => {
   const { t } = useTranslation();
-  const base = useBaseStyles();
   const opened = useEditedRecord(dictionary, params.id);
   // Only for hints. Following the store would draw the form again as it closes.
   const [records, setRecords] = useState(storedEntries);
-  const { form, control, leave, saveThen, handleSave } = useEditor<EntryForm>(
+  const { form, control, leave, submit, handleSave } = useEditor<EntryForm>(
     {
       key: opened?.key ?? params.typedKey ?? "",
       value: opened?.value ?? "",
       category: opened?.category ?? params.category ?? rememberedCategory(),
     },
-    (values) => saveEntry(values, opened),
+    (values) => save(values),
   );
-  const [key, value] = useWatch({ control, name: ["key", "value"] });
+  const save = (
+    values: EntryForm,
+    onAgreed?: () => void,
+  ): Promise<DictEntry | undefined> =>
+    saveEntry(values, opened, {
+      isCategoryChosen:
+        values.category !== form.formState.defaultValues?.category,
+      onAgreed,
+    });
+  const keyField = useFieldFocus();
+  const valueField = useFieldFocus();
+  const key = useWatch({ control, name: "key" });
   const clash = useMemo(
-    () => findClash(records, key, opened?.id),
+    () => findClash(records, key, opened),
     [records, key, opened],
   );
 
   const handleAddAnother = () =>
-    saveThen((saved) => {
-      showToast({ message: t("dictionary.saved", { key: saved.key.trim() }) });
+    submit(async (values) => {
+      // The form is emptied before the write, during which the user types on.
+      const saved = await save(values, () => {
+        form.reset({ key: "", value: "", category: values.category });
+        keyField.focus();
+        absorbSecondTap();
+      });
+      if (!saved) return form.reset(values, { keepDefaultValues: true });
+      // A change to an existing entry has its own toast, with Undo.
+      if (saved.createdAt === saved.updatedAt) {
+        showToast({ message: t("dictionary.saved", { key: saved.key }) });
+      }
       setRecords(storedEntries);
-      form.setFocus("key");
-      form.reset({ key: "", value: "", category: saved.category });
     });
   const handleShare = () =>
     form.handleSubmit((typed) => {
@@ -94,6 +113,10 @@ export const EntryEditor = ({
         autoFocus={!opened}
         autoCapitalize="none"
         autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={valueField.focus}
+        inputRef={keyField.inputRef}
         hint={
           clash &&
           t("dictionary.alreadyThere", {
@@ -101,21 +124,7 @@ export const EntryEditor = ({
           })
         }
       />
-      <FormField
-        multiline
-        control={control}
-        name="value"
-        label={t("field.value")}
-        check={entryChecks.value}
-        hint={t("dictionary.tagHint")}
-      />
-      <View style={base.wrap}>
-        {parseTags(value).map((tag) => (
-          <Text key={tag} style={base.badge}>
-            {["#", tag]}
-          </Text>
-        ))}
-      </View>
+      <ValueField form={form} tagged={records} field={valueField} />
       <FormField
         control={control}
         name="category"

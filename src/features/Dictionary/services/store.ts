@@ -1,69 +1,90 @@
-import { saveRecord } from "@/common/services/section/actions";
+import {
+  deleteChosen,
+  isAmong,
+  saveRecord,
+} from "@/common/services/section/actions";
 import { createSection } from "@/common/services/section/createSection";
-import { spellCategory } from "@/core/records/categories";
+import { offerUndo } from "@/common/services/section/undo";
+import { type CategoryMark, followCategory } from "@/core/records/categories";
 import { dictionaryDefinition } from "@/core/sections/dictionaryDefinition";
 import type { DictEntry } from "@/core/sections/entry";
+import {
+  agreeOnEntry,
+  type EntryForm,
+  findClash,
+} from "@/features/Dictionary/services/clash";
 import { DEFAULT_CATEGORY } from "@/utils/constants/limits";
 import { Refusal } from "@/utils/functions/problem";
-import { abridge, cleanAndTrim } from "@/utils/functions/text";
-import { ask } from "@/utils/services/feedback";
+import { abridge } from "@/utils/functions/text";
 import { t } from "@/utils/translates/i18n";
-
-export type EntryForm = { key: string; value: string; category: string };
 
 export const dictionary = createSection(dictionaryDefinition);
 
 export const storedEntries = (): readonly DictEntry[] =>
   dictionary.useStore.getState().records;
 
-let lastCategory = DEFAULT_CATEGORY;
+export const lastSave: {
+  /** The saved entry, until the list has shown it. */
+  unshownId?: string;
+  /** Where the last new word went. */
+  category?: CategoryMark;
+} = {};
 
 /** The category of the word added last, which the next one starts with. */
-export const rememberedCategory = (): string => lastCategory;
+export const rememberedCategory = (): string =>
+  followCategory(lastSave.category, storedEntries()) ?? DEFAULT_CATEGORY;
 
-/** The entry, other than the one being edited, that has this key. */
-export const findClash = (
-  entries: readonly DictEntry[],
-  typedKey: string,
-  ownId: string | undefined,
-): DictEntry | undefined => {
-  const key = cleanAndTrim(typedKey);
-  return entries.find((entry) => entry.key === key && entry.id !== ownId);
+type SaveOptions = {
+  /** Whether the user set the form's category, rather than left it as it came. */
+  isCategoryChosen?: boolean;
+  /** Called once nothing is left to ask, before the write. */
+  onAgreed?: () => void;
 };
 
-/** Asks before it overwrites another entry. Resolves to the entry once saved. */
+/** Asks before it changes another entry, with Undo. Resolves to the entry once saved. */
 export const saveEntry = async (
   form: EntryForm,
   opened: DictEntry | undefined,
+  { isCategoryChosen = false, onAgreed }: SaveOptions = {},
 ): Promise<DictEntry | undefined> => {
-  const clash = findClash(storedEntries(), form.key, opened?.id);
-  const isAllowed =
-    !clash ||
-    (await ask({
-      title: t("dictionary.keyExists"),
-      detail: t("dictionary.currentValue", {
-        key: clash.key,
-        value: abridge(clash.value, 200),
-      }),
-      confirmLabel: t("action.overwrite"),
-    }));
-  if (!isAllowed) return undefined;
-
+  const agreed = await agreeOnEntry(
+    storedEntries(),
+    form,
+    opened,
+    isCategoryChosen,
+  );
+  if (!agreed) return undefined;
+  onAgreed?.();
+  const { key, value, category, clash } = agreed;
   const saved = await saveRecord(dictionary, opened, (target, records) => {
-    const displaced = findClash(records, form.key, opened?.id);
+    const displaced = findClash(records, key, opened);
     if (displaced?.updatedAt !== clash?.updatedAt) {
       throw new Refusal({ code: "changedMeanwhile" });
     }
-    const typed = spellCategory(
-      records,
-      cleanAndTrim(form.category) || DEFAULT_CATEGORY,
-    );
-    // The question was about the value, so the default moves nothing.
-    const category =
-      displaced && typed === DEFAULT_CATEGORY ? displaced.category : typed;
-    const cells = [cleanAndTrim(form.key), cleanAndTrim(form.value), category];
-    return { fields: dictionaryDefinition.toFields(cells, target), displaced };
+    return {
+      fields: dictionary.definition.toFields([key, value, category], target),
+      displaced,
+      undoMessage:
+        displaced && t("dictionary.updated", { key: abridge(key, 40) }),
+    };
   });
-  if (saved && !opened) lastCategory = saved.category;
+  if (!saved) return undefined;
+  lastSave.unshownId = saved.id;
+  if (!opened && !clash)
+    lastSave.category = { name: category, records: storedEntries() };
   return saved;
+};
+
+/** Asks first, and offers Undo. Resolves to whether the entries are gone. */
+export const deleteEntries = async (
+  entries: readonly DictEntry[],
+): Promise<boolean> => {
+  const change = await deleteChosen(dictionary, isAmong(entries), {
+    title: t("selection.deleteQuestion", { count: entries.length }),
+    detail: entries.map(({ key }) => key).join(", "),
+  });
+  if (!change) return false;
+  const count = change.removed.length;
+  offerUndo(dictionary, change, t("selection.deleted", { count }));
+  return true;
 };

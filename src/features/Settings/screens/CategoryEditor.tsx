@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EditorScreen } from "@/common/components/EditorScreen";
 import { FormField } from "@/common/components/FormField";
@@ -7,12 +6,12 @@ import { useEditor } from "@/common/hooks/useEditor";
 import { moveToCategory } from "@/common/services/section/categories";
 import {
   type Categorised,
-  countCategories,
   createCategorySpeller,
 } from "@/core/records/categories";
 import { SECTIONS } from "@/features/Backup/services/sections";
 import { dictionary } from "@/features/Dictionary/services/store";
 import { notes } from "@/features/Notes/services/store";
+import { useSectionChoice } from "@/features/Settings/hooks/useSectionChoice";
 import type { ScreenProps } from "@/utils/constants/routes";
 import { cleanAndTrim } from "@/utils/functions/text";
 import { ask } from "@/utils/services/feedback";
@@ -26,12 +25,7 @@ export const CategoryEditor = ({
   },
 }: ScreenProps<"CategoryEditor">) => {
   const { t } = useTranslation();
-  const [name, setName] = useState<"dictionary" | "notes">("dictionary");
-  const stored = {
-    dictionary: dictionary.useStore().records,
-    notes: notes.useStore().records,
-  };
-  const categories = countCategories(stored[name]);
+  const { name, categories, pills } = useSectionChoice();
   const spell = createCategorySpeller(categories);
   const exists = (text: string) =>
     categories.some((one) => one.name === spell(text));
@@ -58,10 +52,15 @@ export const CategoryEditor = ({
   const checkExisting = (text: string) =>
     exists(text) ? undefined : t("categories.unknown");
   const checkTarget = (text: string) => {
-    if (text === "" || text === cleanAndTrim(form.getValues("source")))
-      return t("categories.same");
-    return mode === "merge"
-      ? checkExisting(text)
+    const source = spell(cleanAndTrim(form.getValues("source")));
+    if (mode === "merge") {
+      return text === "" || spell(text) === source
+        ? t("categories.pickTarget")
+        : checkExisting(text);
+    }
+    if (text === "") return t("categories.typeName");
+    return text === source
+      ? t("categories.same")
       : SECTIONS[name].definition.checkCategory?.(text);
   };
   return (
@@ -70,15 +69,7 @@ export const CategoryEditor = ({
       saveLabel={t(`categories.${mode}Confirm`)}
       onSave={handleSave}
     >
-      <Pills
-        label={t("categories.section")}
-        options={(["dictionary", "notes"] as const).map((value) => ({
-          value,
-          label: t(`${value}.title`),
-        }))}
-        chosen={name}
-        onChoose={setName}
-      />
+      <Pills {...pills} />
       <FormField
         control={control}
         name="source"

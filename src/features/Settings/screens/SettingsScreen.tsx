@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { Text } from "react-native-paper";
@@ -6,6 +7,7 @@ import { ScreenFrame } from "@/common/components/ScreenFrame";
 import { useNavigate } from "@/common/hooks/useNavigate";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
 import { BackupCard } from "@/features/Backup/components/BackupCard";
+import { DeleteCategory } from "@/features/Settings/components/DeleteCategory";
 import { calendar } from "@/utils/services/calendar/calendar";
 import { showToast } from "@/utils/services/feedback";
 import { logError } from "@/utils/services/logger";
@@ -15,6 +17,7 @@ export const SettingsScreen = () => {
   const { t } = useTranslation();
   const base = useBaseStyles();
   const navigate = useNavigate();
+  const [isDeleting, setIsDeleting] = useState(false);
   const handleOpenCalendar = () =>
     calendar?.open().catch((error: unknown) => {
       logError("open the calendar", error);
@@ -40,6 +43,11 @@ export const SettingsScreen = () => {
               onPress={() => navigate("CategoryEditor", { mode })}
             />
           ))}
+          <ActionButton
+            mode="outlined"
+            label={t("categories.delete")}
+            onPress={() => setIsDeleting(true)}
+          />
         </View>
         <View style={card}>
           <Text role="heading" style={base.heading}>
@@ -57,6 +65,7 @@ export const SettingsScreen = () => {
         </View>
         <Text style={base.muted}>{t("settings.privacy")}</Text>
       </ScrollView>
+      {isDeleting && <DeleteCategory onClose={() => setIsDeleting(false)} />}
     </ScreenFrame>
   );
 };

@@ -7,6 +7,7 @@ import { ImportSheet } from "@/features/Transfer/components/ImportSheet";
 /** The Import and Export sheets of a list tab. */
 export const useTransferSheets = <Item extends StoredRecord>(
   list: RecordList<Item>,
+  selected?: readonly Item[],
 ) => {
   const [shown, setShown] = useState<"import" | "export">();
   const handleClose = () => setShown(undefined);
@@ -17,7 +18,9 @@ export const useTransferSheets = <Item extends StoredRecord>(
       shown === "import" ? (
         <ImportSheet list={list} onClose={handleClose} />
       ) : (
-        shown && <ExportSheet list={list} onClose={handleClose} />
+        shown && (
+          <ExportSheet list={list} selected={selected} onClose={handleClose} />
+        )
       ),
   };
 };
