@@ -42,6 +42,17 @@ test("so is a column of a later sheet", () => {
   expect(omissionsOf(sheets)).toEqual(["Left out: “Seen” in Land."]);
 });
 
+test("so is a sheet that is not read", () => {
+  const choices = [
+    { number: 1, name: "Sky" },
+    { number: 2, name: "Land" },
+  ];
+  const sheet = { ...choices[0], choices };
+  expect(omissionsOf([sheetOf([["sol", "sun"]], { sheet })])).toEqual([
+    "Left out: the sheet “Land”.",
+  ]);
+});
+
 test("two stray quotes in a comma file are pointed out", () => {
   expect(omissionsOf('x,y\na,"start\nb,two\nc,bolt 6"\n')).toEqual([
     "A quoted cell spans lines 2–4.",

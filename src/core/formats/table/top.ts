@@ -14,7 +14,10 @@ export const isOwnFile = ({ exports, columnNames }: Table): boolean =>
 
 /** Whether it is for the app or the user to say that the first row is a header. */
 export const mayHaveHeader = (table: Table): boolean =>
-  !isOwnFile(table) && !table.syntax?.anki && table.rows.length > 0;
+  !isOwnFile(table) &&
+  !table.syntax?.anki &&
+  !table.needsSplit &&
+  table.rows.length > 0;
 
 const isLone = ({ cells }: Row) =>
   cells.filter((cell) => !isBlank(cell)).length < 2;

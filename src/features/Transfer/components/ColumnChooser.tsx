@@ -78,7 +78,7 @@ export const ColumnChooser = ({
     .map(({ index, name, samples }) => ({
       index,
       name,
-      samples,
+      sample: readCell(samples[0] ?? ""),
       role: labels[roleOf(choice, index)],
       cells: rows.map((cells) => readCell(cells[index] ?? "")),
     }));
@@ -106,37 +106,34 @@ export const ColumnChooser = ({
           table={table}
           options={options}
           onChange={handleChange}
-        />
-        <ColumnTable
-          columns={columns}
-          onPress={table.needsSplit ? undefined : setAskedIndex}
-        />
-        {!table.needsSplit && (
-          <>
-            {missing && (
-              <Text role="alert" style={base.text}>
-                {t("columns.missing", { field: t(`field.${missing.field}`) })}
-              </Text>
-            )}
-            {mayHaveHeader(table) && (
-              <SwitchRow
-                label={t("columns.hasHeader")}
-                isOn={layout.hasHeader}
-                onChange={(isOn) =>
-                  handleChange({
-                    isHeaderIgnored: !isOn,
-                    columns: missing ? undefined : (edited ?? options.columns),
-                  })
-                }
-              />
-            )}
-            {fullest && !missing && (
-              <SampleRecord
-                cells={createRecordReader(table, choice, definition)(fullest)}
-                categoryColumn={definition.categoryColumn}
-              />
-            )}
-          </>
+        >
+          <ColumnTable
+            columns={columns}
+            onPress={table.needsSplit ? undefined : setAskedIndex}
+          />
+          {missing && !table.needsSplit && (
+            <Text role="alert" style={base.text}>
+              {t("columns.missing", { field: t(`field.${missing.field}`) })}
+            </Text>
+          )}
+          {fullest && !missing && (
+            <SampleRecord
+              cells={createRecordReader(table, choice, definition)(fullest)}
+              categoryColumn={definition.categoryColumn}
+            />
+          )}
+        </ReadingControls>
+        {mayHaveHeader(table) && (
+          <SwitchRow
+            label={t("columns.hasHeader")}
+            isOn={layout.hasHeader}
+            onChange={(isOn) =>
+              handleChange({
+                isHeaderIgnored: !isOn,
+                columns: missing ? undefined : (edited ?? options.columns),
+              })
+            }
+          />
         )}
       </ScrollView>
       <View style={styles.pinned}>
@@ -151,7 +148,7 @@ export const ColumnChooser = ({
         <ChoiceDialog
           title={t("columns.setting", {
             name: t("columns.column", { number: asked.index + 1 }),
-            value: glimpse(asked.name || readCell(asked.samples[0] ?? ""), 60),
+            value: glimpse(asked.name || asked.sample, 60),
           })}
           options={[
             ...labels.map((label, value) => ({ value, label })),

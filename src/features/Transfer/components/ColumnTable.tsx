@@ -13,6 +13,8 @@ export type ShownColumn = {
   role: string | undefined;
   name: string;
   cells: readonly string[];
+  /** Its first text, which may stand further down. */
+  sample: string;
 };
 
 type ColumnTableProps = {
@@ -37,9 +39,15 @@ export const ColumnTable = ({ columns, onPress }: ColumnTableProps) => {
   const room = (Math.min(width, SHEET_WIDTH) - MARGINS) / fontScale;
   const fitting = Math.max(1, Math.floor(room / LEAST_COLUMN_WIDTH));
   const bandCount = Math.ceil(columns.length / fitting);
-  const hasNames = columns.some(({ name }) => name);
 
-  const renderColumn = ({ index, role, name, cells }: ShownColumn) => {
+  const renderColumn = (
+    { index, role, name, cells, sample }: ShownColumn,
+    hasNames: boolean,
+  ) => {
+    const texts =
+      sample && !cells.some(Boolean)
+        ? [...cells.slice(1).map(() => "⋮"), sample]
+        : cells;
     const value = role ?? t("columns.leaveOut");
     const ink = !role && styles.faint;
     const ground = !role && styles.leftOut;
@@ -63,7 +71,7 @@ export const ColumnTable = ({ columns, onPress }: ColumnTableProps) => {
             </>
           </TouchableRipple>
         )}
-        {(hasNames ? [name, ...cells] : cells).map((cell, row) => (
+        {(hasNames ? [name, ...texts] : texts).map((cell, row) => (
           <View key={row} style={styles.cell}>
             <Text
               numberOfLines={1}
@@ -85,7 +93,12 @@ export const ColumnTable = ({ columns, onPress }: ColumnTableProps) => {
     <View style={base.stack}>
       {chunk(columns, Math.ceil(columns.length / bandCount)).map((band, at) => (
         <View key={at} style={styles.band}>
-          {band.map(renderColumn)}
+          {band.map((column) =>
+            renderColumn(
+              column,
+              band.some(({ name }) => name),
+            ),
+          )}
         </View>
       ))}
     </View>

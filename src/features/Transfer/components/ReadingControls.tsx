@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
@@ -49,6 +49,8 @@ type ReadingControlsProps = {
   table: Table;
   options: TableOptions;
   onChange: (options: TableOptions) => void;
+  /** The table, which stands between the question and the buttons. */
+  children: ReactNode;
 };
 
 const toOption = (value: Split) => ({ value, label: describeSplit(value) });
@@ -59,6 +61,7 @@ export const ReadingControls = ({
   table: { sheet, split, needsSplit },
   options,
   onChange,
+  children,
 }: ReadingControlsProps) => {
   const { t } = useTranslation();
   const base = useBaseStyles();
@@ -79,7 +82,6 @@ export const ReadingControls = ({
   const handleSplit = (chosen: Split) => handleChoice({ split: chosen });
   const renderButton = (setting: NonNullable<typeof asked>, value: string) => (
     <ActionButton
-      isTight
       mode="outlined"
       icon="chevron-down"
       label={t("columns.setting", { name: t(`columns.${setting}`), value })}
@@ -96,6 +98,7 @@ export const ReadingControls = ({
           onChoose={handleSplit}
         />
       )}
+      {children}
       <View style={base.wrap}>
         {sheet &&
           renderButton(
@@ -112,7 +115,8 @@ export const ReadingControls = ({
         <ChoiceDialog
           title={t("columns.separator")}
           options={NAMED_SPLITS.filter(
-            (one) => isWordList(definition) || !isWholeLines(one),
+            (one) =>
+              !isWholeLines(one) || (isWordList(definition) && !hasNoSeparator),
           ).map(toOption)}
           chosen={split}
           onChoose={handleSplit}

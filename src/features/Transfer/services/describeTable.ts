@@ -90,7 +90,7 @@ export const describeOmissions = (
             : column,
         ),
       ),
-    ).join(", ");
+    );
   const nameOf = ({ index, name, samples: [sample = ""] }: FileColumn) =>
     name
       ? t("columns.quoted", { text: glimpse(name) })
@@ -98,10 +98,14 @@ export const describeOmissions = (
           number: index + 1,
           sample: glimpse(sample, 12),
         });
-  const withRole = ({ columns = [], fileColumns }: Layout, role?: number) =>
+  const namesInRole = (
+    { columns = [], fileColumns, width }: Layout,
+    role?: number,
+  ) =>
     fileColumns
       .filter(
-        ({ index, count }) => count > 0 && roleOf(columns, index) === role,
+        ({ index, count }) =>
+          count > 0 && index < width && roleOf(columns, index) === role,
       )
       .map(nameOf);
   const titleOf = ({ title }: Layout) => {
@@ -109,9 +113,20 @@ export const describeOmissions = (
     return text ? [t("columns.title", { text: glimpse(text, 60) })] : [];
   };
 
-  const leftOut = inEachSheet((one) => [...titleOf(one), ...withRole(one, -1)]);
+  const unread = (tabular.table.sheet?.choices ?? [])
+    .filter(
+      ({ number }) =>
+        !sheets.some(({ table }) => table.sheet?.number === number),
+    )
+    .map(({ name }) => name);
+  const leftOut = compact([
+    ...inEachSheet((one) => [...titleOf(one), ...namesInRole(one, -1)]),
+    unread[0] &&
+      t("columns.otherSheets", { name: unread[0], count: unread.length }),
+  ]).join(", ");
   const overridden =
-    hasTargetCategory && inEachSheet((one) => withRole(one, categoryColumn));
+    hasTargetCategory &&
+    inEachSheet((one) => namesInRole(one, categoryColumn)).join(", ");
   const spans = tabular.table.syntax?.spans ?? [];
   const longest = maxBy(spans, ({ from, to }) => to - from);
   return compact([

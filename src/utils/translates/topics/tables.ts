@@ -9,7 +9,7 @@ const en = {
   columns: {
     choose: "Choose columns",
     question: "Which column is which?",
-    splitQuestion: "No separator found. What do the lines hold?",
+    splitQuestion: "What do the lines hold?",
     hasHeader: "First row names the columns",
     column: "Column {{number}}",
     unnamed: "column {{number}} (“{{sample}}”)",
@@ -42,6 +42,8 @@ const en = {
     allSheetsHint: "With all sheets, each becomes a category.",
     leftOut: "Left out: {{names}}.",
     title: "the title “{{text}}”",
+    otherSheets_one: "the sheet “{{name}}”",
+    otherSheets_other: "{{count}} other sheets",
     overridden: "Your category replaces {{names}}.",
     spans_one: "A quoted cell spans lines {{from}}–{{to}}.",
     spans_other:
@@ -71,7 +73,7 @@ const es: Translation<typeof en> = {
   columns: {
     choose: "Elegir columnas",
     question: "¿Qué hay en cada columna?",
-    splitQuestion: "No hay separador. ¿Qué contienen las líneas?",
+    splitQuestion: "¿Qué contienen las líneas?",
     hasHeader: "La primera fila nombra las columnas",
     column: "Columna {{number}}",
     unnamed: "columna {{number}} («{{sample}}»)",
@@ -104,6 +106,8 @@ const es: Translation<typeof en> = {
     allSheetsHint: "Con todas las hojas, cada una será una categoría.",
     leftOut: "Se omite: {{names}}.",
     title: "el título «{{text}}»",
+    otherSheets_one: "la hoja «{{name}}»",
+    otherSheets_other: "otras {{count}} hojas",
     overridden: "Tu categoría sustituye a: {{names}}.",
     spans_one: "Una celda entre comillas ocupa las líneas {{from}}–{{to}}.",
     spans_other:
