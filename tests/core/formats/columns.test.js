@@ -126,6 +126,16 @@ test.each([
   expect(linesOf(text)).toEqual(lines);
 });
 
+test("a row that groups the columns is a title", () => {
+  const text = "Spanish,,More,\nWord,Reading,Meaning,Notes\nsol,,sun,";
+  expect(linesOf(text)).toEqual([["sol", "sun"]]);
+});
+
+test("a space after each comma does not indent a note", () => {
+  const text = "```\ntitle, body\nPlan,   write\n```";
+  expect(linesOf(text, {}, "notes")).toEqual([["", "Plan", "  write"]]);
+});
+
 test("the header switch works both ways", () => {
   expect(linesOf("Ord\tBetyr\nsol\tsun", { isHeaderIgnored: false })).toEqual([
     ["sol", "sun"],

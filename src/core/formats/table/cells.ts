@@ -1,3 +1,4 @@
+import memoize from "lodash/memoize";
 import once from "lodash/once";
 import { isWordList, WORD_ROLES } from "@/core/formats/table/choice";
 import type { ColumnChoice, Table } from "@/core/formats/table/types";
@@ -16,13 +17,17 @@ const readShownCell = (cell: string, isUntrimmed?: boolean) =>
   isUntrimmed ? cleanText(cell) : cleanAndTrim(cell);
 
 /** Gives a cell's text as it is stored, without the file's guards and escapes. */
-export const createCellReader = ({ syntax, exports }: Table) => {
+export const createCellReader = ({ syntax, exports, rows }: Table) => {
   if (!syntax) return readShownCell;
   const { anki, separator, isClean } = syntax;
   const hasEscapes = exports.length > 0 || (separator === "\t" && !anki);
+  // A space after each separator is no indent of a note's body.
+  const isSpaced = !hasEscapes && rows[0]?.cells[1]?.startsWith(" ");
   const htmlToText = anki?.isHtml && loadHtml().htmlToText;
   return (cell: string, isUntrimmed?: boolean): string => {
-    const written = isUntrimmed ? cell : cell.trim();
+    const written = isUntrimmed
+      ? cell.slice(isSpaced && cell[0] === " " ? 1 : 0)
+      : cell.trim();
     let text = unguard(written);
     if (hasEscapes) text = unescapeNewlines(text);
     if (htmlToText) text = cleanText(htmlToText(text));
@@ -47,19 +52,30 @@ export const createRecordReader = (
 ): ((cells: Cells) => string[]) => {
   const readCell = createCellReader(table);
   const isList = isWordList(definition);
-  const readAll = (cells: Cells, role: number, isUntrimmed?: boolean) =>
-    (choice[role] ?? [])
-      .filter((index) => cells[index])
-      .map((index) => readCell(cells[index] as string, isUntrimmed))
-      .filter(Boolean);
+  const toTagLine = memoize((cells: string) =>
+    cells.split("\n").flatMap(toTags).join(" "),
+  );
+
+  /** A role's cells, a line each, without those that are empty or `unwanted`. */
+  const join = (cells: Cells, role: number, unwanted = "") => {
+    const isUntrimmed = definition.columns[role]?.isUntrimmed;
+    let joined = "";
+    for (const index of choice[role] ?? []) {
+      const text = cells[index] && readCell(cells[index], isUntrimmed);
+      if (text && text !== unwanted) joined += joined ? `\n${text}` : text;
+    }
+    return joined;
+  };
 
   const readValue = (cells: Cells) => {
-    const key = readAll(cells, WORD_ROLES.key)[0];
-    const lines = readAll(cells, WORD_ROLES.value).filter(
-      (line) => line !== key || choice[WORD_ROLES.value]?.length === 1,
+    const { key, value, tags } = WORD_ROLES;
+    const text = join(
+      cells,
+      value,
+      choice[value]?.length === 1 ? "" : join(cells, key),
     );
-    const tags = readAll(cells, WORD_ROLES.tags).flatMap(toTags).join(" ");
-    return (tags ? lines.concat(tags) : lines).join("\n");
+    const tagLine = toTagLine(join(cells, tags));
+    return text && tagLine ? `${text}\n${tagLine}` : text || tagLine;
   };
 
   const readers = definition.columns.map(({ isUntrimmed }, role) => {
@@ -69,7 +85,7 @@ export const createRecordReader = (
       return readValue;
     }
     if (others.length > 0) {
-      return (cells: Cells) => readAll(cells, role, isUntrimmed).join("\n");
+      return (cells: Cells) => join(cells, role);
     }
     const isCategory = role === definition.categoryColumn;
     const preset = isCategory ? readCell(table.category ?? "") : "";
@@ -78,5 +94,12 @@ export const createRecordReader = (
       return cell ? readCell(cell, isUntrimmed) : preset;
     };
   });
-  return (cells) => readers.map((read) => read(cells));
+  // `map` would make a closure for each row, which is slow in Hermes.
+  return (cells) => {
+    const record = new Array<string>(readers.length);
+    for (let at = 0; at < record.length; at++) {
+      record[at] = (readers[at] as typeof readValue)(cells);
+    }
+    return record;
+  };
 };

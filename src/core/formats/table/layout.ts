@@ -126,6 +126,7 @@ function* withoutCopies(rows: readonly Row[], header: Cells): Work<Row[]> {
   const kept: Row[] = [];
   yield* each(rows, (row) => {
     const isCopy =
+      row.cells[0] === header[0] &&
       names.every((name, at) => name === row.cells[at]) &&
       filledWidth(row.cells) === names.length;
     if (!isCopy) kept.push(row);

@@ -3,7 +3,7 @@ import { columnsNamedBy } from "@/core/formats/table/sectionColumns";
 import type { Layout, Row, Table } from "@/core/formats/table/types";
 import { isWordListHeader } from "@/core/formats/table/wordListHeader";
 import { isHeading } from "@/core/formats/text/markdown";
-import { isBlank } from "@/core/formats/text/rows";
+import { filledWidth, isBlank } from "@/core/formats/text/rows";
 import type { SectionColumns } from "@/core/sections/types";
 
 const MAX_TITLE_ROWS = 10;
@@ -21,6 +21,11 @@ export const mayHaveHeader = (table: Table): boolean =>
 
 const isLone = ({ cells }: Row) =>
   cells.filter((cell) => !isBlank(cell)).length < 2;
+
+const hasGaps = ({ cells }: Row) =>
+  cells
+    .slice(0, filledWidth(cells))
+    .some((cell, at) => isBlank(cell) && !isBlank(cells[at - 1] ?? ""));
 
 /**
  * The number of title rows above a list with no header. A lone cell may also be
@@ -52,18 +57,23 @@ export const findTop = (
   }
   const { rows, headerLine } = table;
   const isList = isWordList(definition);
+  const isHeader = (at: number) => {
+    const cells = rows[at]?.cells ?? [];
+    if (headerLine && rows[at]?.line === headerLine) return true;
+    return isList
+      ? isWordListHeader(cells, rows.slice(at + 1))
+      : !!columnsNamedBy(cells, definition);
+  };
   const start = Math.max(
     0,
     rows.slice(0, MAX_TITLE_ROWS).findIndex((row) => !isLone(row)),
   );
-  const { line, cells } = rows[start] as Row;
-  const isFound =
-    line === headerLine ||
-    (isList
-      ? isWordListHeader(cells, rows.slice(start + 1))
-      : !!columnsNamedBy(cells, definition));
-  const hasHeader = !(isHeaderIgnored ?? !isFound);
-  const headerRow = isFound || hasHeader ? start : undefined;
+  // Merged cells that group the columns leave a row with gaps above the header.
+  const found = (
+    hasGaps(rows[start] as Row) ? [start, start + 1] : [start]
+  ).find(isHeader);
+  const hasHeader = !(isHeaderIgnored ?? found === undefined);
+  const headerRow = found ?? (hasHeader ? start : undefined);
   const titleRows = headerRow ?? (isList ? countTitleRows(table, start) : 0);
   return { title: rows.slice(0, titleRows), headerRow, hasHeader };
 };

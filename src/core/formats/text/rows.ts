@@ -63,8 +63,9 @@ export const createRowReader = (
   const canPadQuotes = !isTabbed && separator !== " ";
   let at = 0;
   let line = 1;
-  // Both are remembered so that no stretch of the text is searched twice.
+  // These are remembered so that no stretch of the text is searched twice.
   let nextSeparator = -1;
+  let nextQuote = -1;
   let lineEnd = -1;
 
   const find = (character: string, from: number): number => {
@@ -106,20 +107,32 @@ export const createRowReader = (
     return text.slice(start, at);
   };
 
+  const takeCells = (): string[] => {
+    const cells: string[] = [];
+    do {
+      const mayBeQuoted = canPadQuotes || text[at] === '"';
+      const cell = (mayBeQuoted ? takeQuoted() : undefined) ?? takePlain();
+      if (cells.length < MAX_CELLS) cells.push(cell);
+      else if (cell !== "") cells[MAX_CELLS] = cell;
+    } while (at++ < lineEnd);
+    return cells;
+  };
+
   return () => {
     while (at < text.length) {
+      const start = line;
       lineEnd = find("\n", at);
-      const row: Row = { line, cells: [] };
-      let hasText = false;
-      do {
-        const mayBeQuoted = canPadQuotes || text[at] === '"';
-        const cell = (mayBeQuoted ? takeQuoted() : undefined) ?? takePlain();
-        hasText ||= !isBlank(cell);
-        if (row.cells.length < MAX_CELLS) row.cells.push(cell);
-        else if (cell !== "") row.cells[MAX_CELLS] = cell;
-      } while (at++ < lineEnd);
+      if (nextQuote < at) nextQuote = find('"', at);
+      // Most lines hold no quote, and the engine splits those fastest.
+      const cells =
+        nextQuote < lineEnd
+          ? takeCells()
+          : splitCells(text.slice(at, lineEnd), separator);
+      at = lineEnd + 1;
       line++;
-      if (hasText) return row;
+      if (!isBlank(cells[0] as string) || filledWidth(cells) > 0) {
+        return { line: start, cells };
+      }
     }
     return undefined;
   };

@@ -75,8 +75,8 @@ export function* splitText(
   }
   const text = withoutJoints(withLineFeeds(fileText));
   const { body, anki, separator: declared } = readPreamble(text);
-  const isList = isWordList(definition);
-  const split = chosen ?? declared ?? detectSeparator(body, isList);
+  const split =
+    chosen ?? declared ?? detectSeparator(body, isWordList(definition));
   const separator = !split || isWholeLines(split) ? "\n" : split;
   const hasColumns = [declared, ...SPREADSHEET_SEPARATORS].includes(separator);
   const readRows = (onSpan?: (span: Span) => void) =>
@@ -94,7 +94,7 @@ export function* splitText(
   yield* eachRow(nextRow, lineCount, (row) => {
     const { line, cells } = row;
     if (line <= lastHeaderLine && isAppHeader(cells)) headerRows.push(cells);
-    else if (cells.length > 1 || !isList || !isDecoration(cells[0] as string)) {
+    else if (cells.length > 1 || !isDecoration(cells[0] as string)) {
       rows.push(row);
     }
   });

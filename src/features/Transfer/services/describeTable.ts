@@ -109,7 +109,7 @@ export const describeOmissions = (
       )
       .map(nameOf);
   const titleOf = ({ title }: Layout) => {
-    const text = title.map(({ cells }) => cells.join("").trim()).join(" ");
+    const text = compact(title.flatMap(({ cells }) => cells)).join(" ");
     return text ? [t("columns.title", { text: glimpse(text, 60) })] : [];
   };
 
