@@ -138,6 +138,15 @@ test.each([
       ["mar", "sea", "Land"],
     ],
   ],
+  [
+    " ",
+    "ice cream n. 冰淇淋\n猫 ねこ cat\nel sol   sun",
+    [
+      ["ice cream", "n. 冰淇淋"],
+      ["猫 ねこ", "cat"],
+      ["el sol", "sun"],
+    ],
+  ],
   [".*", "sol.*sun", [SKY[0]]],
   [";", 'a,b;"c;d"', [["a,b", "c;d"]]],
 ])("split by %j, %j", (split, text, lines) => {

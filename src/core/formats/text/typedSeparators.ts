@@ -18,6 +18,11 @@ const ANY_BUT_COLON = new RegExp(
     .join("|"),
 );
 
+const BEYOND_LATIN = /[\u0370-\u1dff\u3001-\ud7ff\uff00-\uffef]/;
+const BEFORE_OTHER_SCRIPT = new RegExp(
+  `\\s(?:[a-z]{1,5}\\. ?)?${BEYOND_LATIN.source}`,
+);
+
 /** The typed separator that comes first in a line. */
 export const firstTypedIn = (line: string): string | undefined =>
   minBy(
@@ -42,6 +47,15 @@ export const typedFit = (lines: readonly string[]) => {
 const cutAt = (line: string, at: number, length: number) =>
   at < 0 ? [line] : [line.slice(0, at), line.slice(at + length)];
 
+/** A key may hold spaces, so a wide gap or a change of script counts first. */
+const splitAtSpace = (line: string): string[] => {
+  const isLatin = !BEYOND_LATIN.test(line.charAt(0));
+  const at = [/\s\s/, isLatin ? BEFORE_OTHER_SCRIPT : /\s[a-z]/i, /\s/]
+    .map((pattern) => line.search(pattern))
+    .find((found) => found >= 0);
+  return cutAt(line, at ?? -1, 1);
+};
+
 /**
  * Splits a line at its first separator. One of the user's own splits at each,
  * where the lines of `sample` show that it makes even columns.
@@ -50,6 +64,7 @@ export const createTypedSplitter = (
   separator: string,
   sample: readonly string[],
 ): ((line: string) => string[]) => {
+  if (separator === " ") return splitAtSpace;
   const typed = TYPED.find((one) => one.separator === separator);
   if (typed) {
     return (line) => {
@@ -62,7 +77,7 @@ export const createTypedSplitter = (
     .filter((length) => length > 1);
   const isEven = lengths.length > 1 && new Set(lengths).size === 1;
   return (line) =>
-    isEven && separator.trim() !== ""
+    isEven
       ? splitCells(line, separator)
       : cutAt(line, line.indexOf(separator), separator.length);
 };

@@ -40,7 +40,7 @@ type ColumnChooserProps = ReadingProps & {
 };
 
 const SHOWN_ROWS = 3;
-const SHOWN_LINES = 6;
+const SHOWN_LINES = 4;
 const SHOWN_COLUMNS = 100;
 
 /** Shows how a file is read, and lets each part of that be changed. */
