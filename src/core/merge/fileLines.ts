@@ -1,6 +1,6 @@
 import maxBy from "lodash/maxBy";
 import { createLinePrinter } from "@/core/merge/base";
-import { groupBy } from "@/core/merge/pairing";
+import { findShared } from "@/core/merge/pairing";
 import { compareWordings, toWording } from "@/core/merge/similarity";
 import type { Comparison, FileLine } from "@/core/merge/types";
 import type { StoredRecord } from "@/core/records/types";
@@ -53,12 +53,11 @@ function* disownCopies<Item extends StoredRecord>(
   { definition: { toCells, nameColumn }, byId }: Comparison<Item>,
   lines: readonly FileLine<Item>[],
 ): Work<void> {
-  const groups = yield* groupBy({
+  const groups = yield* findShared({
     items: lines,
     keyOf: ({ document }) => document?.id ?? "",
   });
   yield* each([...groups], ([id, members]) => {
-    if (members.length === 1) return;
     const record = byId.get(id);
     const stored = record ? toCells(record) : [];
     const closest = maxBy(

@@ -155,10 +155,12 @@ export function* findBase<Item extends StoredRecord>(
   const ownMarks = new Set(own.map(({ documentMark }) => documentMark));
   const all = own.concat(
     ...used.map((base) =>
-      base.lines.filter(
-        ({ id, documentMark }) =>
-          !ownIds.has(id) && !ownMarks.has(documentMark),
-      ),
+      own.length === 0
+        ? base.lines
+        : base.lines.filter(
+            ({ id, documentMark }) =>
+              !ownIds.has(id) && !ownMarks.has(documentMark),
+          ),
     ),
   );
   const isSameFile = marked.size > 0 || lines.length * 2 > all.length;

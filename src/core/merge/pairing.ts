@@ -6,20 +6,22 @@ export type Side<Item> = {
   keyOf: (item: Item) => string;
 };
 
-/** The items that share each key, in order. */
-export function* groupBy<Item>({
+const NONE = -1;
+
+/** Each key that several items have, with those items in order. */
+export function* findShared<Item>({
   items,
   keyOf,
 }: Side<Item>): Work<Map<string, Item[]>> {
-  const groups = new Map<string, Item[]>();
+  const firsts = new Map<string, Item>();
+  const shared = new Map<string, Item[]>();
   yield* each(items, (item) => {
     const key = keyOf(item);
-    if (key === "") return;
-    const members = groups.get(key);
-    if (members) members.push(item);
-    else groups.set(key, [item]);
+    const first = firsts.get(key);
+    if (first === undefined) return void (key && firsts.set(key, item));
+    if (!shared.get(key)?.push(item)) shared.set(key, [first, item]);
   });
-  return groups;
+  return shared;
 }
 
 /**
@@ -32,28 +34,32 @@ export function* pairOff<Left, Right>(
   onPair: (left: Left, right: Right) => void,
   isOnlyUnique = false,
 ): Work<[readonly Left[], readonly Right[]]> {
-  if (left.items.length === 0 || right.items.length === 0)
-    return [left.items, right.items];
-  // Reversed, so that `pop` hands them out in order.
-  const partners = yield* groupBy({
-    ...right,
-    items: right.items.slice().reverse(),
+  const { length } = right.items;
+  if (left.items.length === 0 || length === 0) return [left.items, right.items];
+  // The first free index of each key, and from each index the next with that key.
+  const firsts = new Map<string, number>();
+  const next = new Int32Array(length);
+  yield* each(right.items, (_, step) => {
+    const index = length - 1 - step;
+    const key = right.keyOf(right.items[index] as Right);
+    next[index] = firsts.get(key) ?? NONE;
+    firsts.set(key, index);
   });
-  const rivals = isOnlyUnique ? yield* groupBy(left) : undefined;
+  firsts.delete("");
+
+  const rivals = isOnlyUnique ? yield* findShared(left) : undefined;
   const unpaired: Left[] = [];
-  const taken: Right[] = [];
+  const isTaken = new Uint8Array(length);
   yield* each(left.items, (item) => {
     const key = left.keyOf(item);
-    const members = partners.get(key);
-    const isUnclear =
-      rivals && (members?.length !== 1 || rivals.get(key)?.length !== 1);
-    const partner = isUnclear ? undefined : members?.pop();
-    if (partner === undefined) return void unpaired.push(item);
-    taken.push(partner);
-    onPair(item, partner);
+    const index = firsts.get(key) ?? NONE;
+    const following = next[index] ?? NONE;
+    const isUnclear = rivals && (following !== NONE || rivals.has(key));
+    if (index === NONE || isTaken[index] || isUnclear)
+      return void unpaired.push(item);
+    if (following !== NONE) firsts.set(key, following);
+    isTaken[index] = 1;
+    onPair(item, right.items[index] as Right);
   });
-  if (taken.length === right.items.length) return [unpaired, []];
-  const isTaken = new Set<Right>();
-  yield* each(taken, (item) => isTaken.add(item));
-  return [unpaired, right.items.filter((item) => !isTaken.has(item))];
+  return [unpaired, right.items.filter((_, index) => !isTaken[index])];
 }

@@ -1,6 +1,6 @@
 import type { InvalidLine } from "@/core/formats/types";
 import { createLinePrinter } from "@/core/merge/base";
-import { groupBy } from "@/core/merge/pairing";
+import { findShared } from "@/core/merge/pairing";
 import type { Comparison, FileLine } from "@/core/merge/types";
 import type { StoredRecord } from "@/core/records/types";
 import { withCell } from "@/core/sections/cells";
@@ -47,18 +47,17 @@ export function* settleRepeatedKeys<Item extends StoredRecord>(
     hasOtherMeanings: false,
   };
   if (!entryColumns) return settled;
-  const groups = yield* groupBy({
+  const groups = yield* findShared({
     items: all,
     keyOf: ({ cells }) => cells[entryColumns.key] as string,
   });
-  if (groups.size === all.length) return settled;
+  if (groups.size === 0) return settled;
 
   const printLine = createLinePrinter(columns);
   const valueOf = ({ cells }: FileLine<Item>) =>
     cells[entryColumns.value] as string;
   const losers = new Set<FileLine<Item>>();
   yield* each([...groups.values()], (members) => {
-    if (members.length === 1) return;
     const stored = byKey.get(members[0]?.cells[entryColumns.key] ?? "");
     const known = members.filter(({ base }) => base);
     const holder = known.find(({ record }) => record === stored) ?? known[0];

@@ -85,7 +85,7 @@ describe("a key corrected in the file", () => {
 
   test("is found among many that share a value", async () => {
     const keys = Array.from({ length: 300 }, (_, at) =>
-      ((at + 1) * 2654435761).toString(36),
+      (((at + 1) ** 5 * 48271) % 2147483647).toString(36).padEnd(6, "x"),
     );
     const { app, file } = await words(keys.map((key) => `k${key}\t\tA`));
     expect(await merged(app, file.replace(/\t\tA/g, "s\t\tA"))).toHaveLength(
@@ -189,12 +189,20 @@ describe("what was done in the app", () => {
     ["recieve", "receeve", "changedOnBothSides"],
     ["sea bird", "gull", "deletedInApp"],
     ["tern", "Tern", "deletedInApp"],
-    ["zeta", "receive\tobtain\nzeta", "addedOnBothSides"],
+    ["zeta", "receive\tobtain\nzeta", "keyTaken"],
   ])("conflicts with %j edited to %j", async (text, replacement, reason) => {
     const { app, file } = await changed();
     expect(
       reasonsOf(await app.preview(file.replace(text, replacement))),
     ).toEqual([reason]);
+  });
+
+  test("conflicts with the same key added to the file", async () => {
+    const { app, file } = await words();
+    await app.add(ZETA);
+    expect(reasonsOf(await app.preview(`${file}zeta\tsixth`))).toEqual([
+      "addedOnBothSides",
+    ]);
   });
 
   test("is no conflict where the file has the same edit", async () => {
