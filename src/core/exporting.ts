@@ -4,8 +4,22 @@ import type { Base } from "@/core/merge/base";
 import { baseOfExport } from "@/core/merge/noteBase";
 import type { StoredRecord } from "@/core/records/types";
 import type { FileKindName, SectionDefinition } from "@/core/sections/types";
+import {
+  MAX_FILE_MEGABYTES,
+  MAX_FILE_RECORDS,
+  MEGABYTE,
+} from "@/utils/constants/limits";
 import { Refusal } from "@/utils/functions/problem";
 import type { Work } from "@/utils/functions/work";
+
+const MAX_BYTES = MAX_FILE_MEGABYTES * MEGABYTE;
+
+// A code unit is at most three bytes.
+const isTooLarge = (content: WrittenFile["content"]) =>
+  typeof content === "string" &&
+  content.length * 3 > MAX_BYTES &&
+  (content.length > MAX_BYTES ||
+    new TextEncoder().encode(content).length > MAX_BYTES);
 
 /** The records, in the order given, as a file of one kind, and that file's base. */
 export function* exportRecords<Item extends StoredRecord>(
@@ -16,8 +30,14 @@ export function* exportRecords<Item extends StoredRecord>(
 ): Work<WrittenFile & { noteBase: () => Work<Base> }> {
   const { write } = FILE_KINDS[kind];
   if (!write) throw new Refusal({ code: "fileNotWritten" });
+  // A file that Import would refuse is not written.
+  if (records.length > MAX_FILE_RECORDS)
+    throw new Refusal({ code: "tooManyRecords", limit: MAX_FILE_RECORDS });
+  const file = yield* write(definition, records, mark);
+  if (isTooLarge(file.content))
+    throw new Refusal({ code: "exportTooLarge", limit: MAX_FILE_MEGABYTES });
   return {
-    ...(yield* write(definition, records, mark)),
+    ...file,
     noteBase: () => baseOfExport(definition, records, mark.exportedAt, kind),
   };
 }

@@ -134,14 +134,16 @@ test("the words come before the options, and a count leads to its group", async 
   app,
 }) => {
   const lines = Array.from({ length: 60 }, (_, at) => [
-    `word ${at % 30}`,
+    `w${at % 30}`,
     `meaning ${at}`,
   ]);
   await app.preview(table(...lines));
-  await expect(app.text("word 0").first()).toBeInViewport();
+  await expect(app.text("w0").first()).toBeInViewport();
   await app.button("Show all 30").first().tap();
   await app.answer("30 repeated");
   await expect(app.text("Repeated; a later line wins (30)")).toBeInViewport();
+  await app.answer("Options");
+  await expect(app.field("Category")).toBeInViewport();
 });
 
 test("a repeated word can keep every meaning", async ({ app }) => {

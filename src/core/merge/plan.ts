@@ -20,6 +20,7 @@ import { createCategorySpeller } from "@/core/records/categories";
 import { categoriesOf } from "@/core/records/categoriesOf";
 import type { StoredRecord } from "@/core/records/types";
 import type { SectionDefinition } from "@/core/sections/types";
+import { DEFAULT_CATEGORY } from "@/utils/constants/limits";
 import { each, type Work } from "@/utils/functions/work";
 
 function* compare<Item extends StoredRecord>(
@@ -124,6 +125,7 @@ function* findNewCategories<Item extends StoredRecord>(
   const names = new Set<string>();
   yield* each(rows, ({ cells }) => names.add(cells[categoryColumn] as string));
   categoriesOf(records).forEach(({ name }) => names.delete(name));
+  names.delete(DEFAULT_CATEGORY);
   return [...names];
 }
 

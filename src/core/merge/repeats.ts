@@ -47,10 +47,15 @@ export function* settleRepeatedKeys<Item extends StoredRecord>(
     hasOtherMeanings: false,
   };
   if (!entryColumns) return settled;
-  const groups = yield* findShared({
-    items: all,
-    keyOf: ({ cells }) => cells[entryColumns.key] as string,
-  });
+  const keyOf = ({ cells }: FileLine<Item>) =>
+    cells[entryColumns.key] as string;
+  // Only a line that no base holds can repeat another.
+  const fresh = yield* filterEach(all, ({ base }) => !base);
+  const freshKeys = fresh.length * 2 < all.length && new Set(fresh.map(keyOf));
+  const items = freshKeys
+    ? yield* filterEach(all, (line) => freshKeys.has(keyOf(line)))
+    : all;
+  const groups = yield* findShared({ items, keyOf });
   if (groups.size === 0) return settled;
 
   const printLine = createLinePrinter(columns);

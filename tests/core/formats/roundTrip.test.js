@@ -146,3 +146,14 @@ test.each([
 ])("a file of very many %s is read to its end", (_, section, text) => {
   expect(() => importFile(DEFINITIONS[section], text)).not.toThrow();
 });
+
+test.each([
+  ["exportTooLarge", 3600, "猫".repeat(10_000)],
+  ["tooManyRecords", 1_000_001, ""],
+])(
+  "an export that Import would refuse is not written: %s",
+  (code, count, value) => {
+    const records = Array(count).fill({ key: "a", value, category: "A" });
+    expect(() => exportOf(DEFINITIONS.dictionary, records)).toThrow(code);
+  },
+);

@@ -4,6 +4,7 @@ import { escapeNewlines } from "@/core/formats/text/newlines";
 import type { ExportMark } from "@/core/formats/types";
 import type { StoredRecord } from "@/core/records/types";
 import type { SectionDefinition } from "@/core/sections/types";
+import { rememberLast } from "@/utils/functions/rememberLast";
 import { mapEach, type Work } from "@/utils/functions/work";
 
 /** Without it Excel reads the file in the system's code page. */
@@ -22,8 +23,10 @@ export function* toExportText<Item extends StoredRecord>(
   records: readonly Item[],
   { exportedAt, scope }: ExportMark,
 ): Work<string> {
-  const writeCell = (cell: string, at: number) =>
-    columns[at]?.isText ? toTextCell(cell) : cell;
+  const writers = columns.map(({ isText }) =>
+    isText ? rememberLast(toTextCell) : String,
+  );
+  const writeCell = (cell: string, at: number) => writers[at]?.(cell);
   const isLastOptional = !columns[columns.length - 1]?.isRequired;
   const lines = yield* mapEach(records, (record) => {
     const cells = toCells(record).map(writeCell);

@@ -33,6 +33,9 @@ type ImportPreviewProps<Item extends StoredRecord> = PreviewProps<Item> & {
   onChooseColumns: () => void;
 };
 
+/** Far enough for Tab and a screen reader to find the next group's choices. */
+const DRAW_DISTANCE = 1200;
+
 /** What an import would do, in groups. */
 export const ImportPreview = <Item extends StoredRecord>({
   categories,
@@ -48,7 +51,9 @@ export const ImportPreview = <Item extends StoredRecord>({
   const [opened, setOpened] = useState<PreviewGroup>();
   const groups = useMemo(() => toGroups(plan), [plan]);
   const rows = useMemo(() => toPreviewRows(groups, opened), [groups, opened]);
-  const handleJump = (name: PreviewGroup) => {
+  const handleJump = (name: PreviewGroup | "options") => {
+    if (name === "options")
+      return list.current?.scrollToEnd({ animated: false });
     const index = rows.findIndex(
       (row) => "heading" in row && row.heading.name === name,
     );
@@ -127,6 +132,7 @@ export const ImportPreview = <Item extends StoredRecord>({
       ref={list}
       data={rows}
       extraData={decisions}
+      drawDistance={DRAW_DISTANCE}
       renderItem={renderRow}
       ListHeaderComponent={
         <PreviewSummary

@@ -1,9 +1,10 @@
+import sumBy from "lodash/sumBy";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { useStore } from "zustand";
-import { Pills } from "@/common/components/Pills";
+import { type PillOption, Pills } from "@/common/components/Pills";
 import { SwitchRow } from "@/common/components/SwitchRow";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
 import { countLines } from "@/core/merge/decide";
@@ -11,15 +12,16 @@ import type { StoredRecord } from "@/core/records/types";
 import { DocumentsSummary } from "@/features/Transfer/components/DocumentsSummary";
 import type { PreviewProps } from "@/features/Transfer/components/previewProps";
 import { TableSummary } from "@/features/Transfer/components/TableSummary";
-import type {
-  Group,
-  PreviewGroup,
+import {
+  FIRST_ROWS,
+  type Group,
+  type PreviewGroup,
 } from "@/features/Transfer/services/previewRows";
 import { abridge } from "@/utils/functions/text";
 
 type PreviewSummaryProps<Item extends StoredRecord> = PreviewProps<Item> & {
   groups: readonly Group<Item>[];
-  onJump: (group: PreviewGroup) => void;
+  onJump: (group: PreviewGroup | "options") => void;
   onChooseColumns: () => void;
 };
 
@@ -48,6 +50,15 @@ export const PreviewSummary = <Item extends StoredRecord>({
     options,
     onChange: session.setOptions,
   };
+  const jumps: PillOption<PreviewGroup | "options">[] = groups.map(
+    ({ name, count }) => ({
+      value: name,
+      label: t(`import.count.${name}`, { total: count }),
+    }),
+  );
+  // With this many rows, the choice of a category lies below the screen.
+  if (session.definition.checkCategory && sumBy(groups, "count") >= FIRST_ROWS)
+    jumps.push({ value: "options", label: t("import.options") });
   return (
     <View style={base.listRow}>
       <Text role="status" style={base.heading}>
@@ -68,14 +79,11 @@ export const PreviewSummary = <Item extends StoredRecord>({
           {t("import.removalWithheld", { count: plan.withheldRemovals })}
         </Text>
       )}
-      {groups.length > 1 && (
+      {jumps.length > 1 && (
         <Pills
           isMenu
           label={t("import.goTo")}
-          options={groups.map(({ name, count }) => ({
-            value: name,
-            label: t(`import.count.${name}`, { total: count }),
-          }))}
+          options={jumps}
           onChoose={onJump}
         />
       )}

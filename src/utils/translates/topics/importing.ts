@@ -102,6 +102,8 @@ const en = {
       "This file is not UTF-8, so some letters would be lost. Save it again as UTF-8 (in Excel, as “CSV UTF-8” or “Unicode Text”).",
     isPdf: "This is a PDF. Save it as text first.",
     isPicture: "This is a picture. Save it as text first.",
+    exportTooLarge:
+      "The file would be over {{limit}} MB, more than Import reads. Export one category or search at a time.",
     fileNotRead: "The file could not be read.",
   },
 } as const;
@@ -210,6 +212,8 @@ const es: Translation<typeof en> = {
       "Este archivo no es UTF-8 y se perderían letras. Guárdalo de nuevo como UTF-8 (en Excel, como «CSV UTF-8» o «Texto Unicode»).",
     isPdf: "Es un PDF. Guárdalo antes como texto.",
     isPicture: "Es una imagen. Guárdala antes como texto.",
+    exportTooLarge:
+      "El archivo pasaría de {{limit}} MB, más de lo que lee Importar. Exporta una categoría o búsqueda cada vez.",
     fileNotRead: "No se pudo leer el archivo.",
   },
 };
