@@ -38,6 +38,7 @@ export function* exportRecords<Item extends StoredRecord>(
     throw new Refusal({ code: "exportTooLarge", limit: MAX_FILE_MEGABYTES });
   return {
     ...file,
-    noteBase: () => baseOfExport(definition, records, mark.exportedAt, kind),
+    noteBase: () =>
+      baseOfExport(definition, records, mark.exportedAt, kind, file.guards),
   };
 }

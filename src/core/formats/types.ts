@@ -64,6 +64,8 @@ export type ExportMark = { exportedAt: string; scope: ExportScope };
 export type WrittenFile = {
   content: string | Uint8Array;
   extension: string;
+  /** For each record, a bit for each cell that got a spreadsheet guard. */
+  guards?: readonly number[];
   /** The whole name, where it says something of the content. */
   name?: string;
   mimeType: string;

@@ -2,7 +2,6 @@ import type { DocumentFacts } from "@/core/formats/types";
 import { fingerprint, fingerprintAt } from "@/core/merge/fingerprint";
 import type { StoredRecord } from "@/core/records/types";
 import type { Cells, Column, SectionDefinition } from "@/core/sections/types";
-import { rememberLast } from "@/utils/functions/rememberLast";
 
 /** What a file held when the app last saw it, as fingerprints and no text. */
 export type Base = {
@@ -55,11 +54,21 @@ export const unpackLine = (text: string): BaseLine => {
 
 /** Returns a function that gives a line's fingerprints. An empty cell counts as its preset. */
 export const createLinePrinter = (columns: readonly Column[]) => {
-  const printers = columns.map(({ preset = "" }) =>
-    rememberLast((cell) => fingerprint(cell || preset)),
-  );
-  return (cells: Cells): string =>
-    printers.map((print, at) => print(cells[at] as string)).join("");
+  // Categories and states repeat from line to line.
+  const lastCells: string[] = [];
+  const lastPrints: string[] = [];
+  return (cells: Cells): string => {
+    let prints = "";
+    for (let at = 0; at < columns.length; at++) {
+      const cell = cells[at] as string;
+      if (cell !== lastCells[at]) {
+        lastCells[at] = cell;
+        lastPrints[at] = fingerprint(cell || (columns[at]?.preset ?? ""));
+      }
+      prints += lastPrints[at];
+    }
+    return prints;
+  };
 };
 
 /** A document's id and date say which version of its record it was made from. */

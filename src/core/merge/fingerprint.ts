@@ -40,3 +40,12 @@ export const fingerprintsAt = (
   columns.length * FINGERPRINT_LENGTH === prints.length
     ? prints
     : columns.reduce((some, at) => some + fingerprintAt(prints, at), "");
+
+export const withFingerprint = (
+  prints: string,
+  index: number,
+  print: string,
+): string =>
+  prints.slice(0, index * FINGERPRINT_LENGTH) +
+  print +
+  prints.slice((index + 1) * FINGERPRINT_LENGTH);

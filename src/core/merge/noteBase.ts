@@ -1,4 +1,4 @@
-import { needsGuard } from "@/core/formats/text/guard";
+import { needsGuard, toGuardBits } from "@/core/formats/text/guard";
 import {
   type Base,
   createDetailer,
@@ -9,24 +9,20 @@ import {
 } from "@/core/merge/base";
 import { type Decisions, ROW_KINDS } from "@/core/merge/decide";
 import { marksOf } from "@/core/merge/findBase";
-import { fingerprintAt } from "@/core/merge/fingerprint";
+import {
+  fingerprint,
+  fingerprintAt,
+  withFingerprint,
+} from "@/core/merge/fingerprint";
 import { withoutGuards } from "@/core/merge/threeWay";
 import type { FileLine, ImportPlan } from "@/core/merge/types";
 import type { StoredRecord } from "@/core/records/types";
 import type {
   Cells,
-  Column,
   FileKindName,
   SectionDefinition,
 } from "@/core/sections/types";
 import { each, mapEach, type Work } from "@/utils/functions/work";
-
-const guardsOf = (columns: readonly Column[], cells: Cells): number =>
-  cells.reduce(
-    (bits, cell, at) =>
-      columns[at]?.isText && needsGuard(cell) ? bits | (1 << at) : bits,
-    0,
-  );
 
 /** The base of a file that the records were just written to. */
 export function* baseOfExport<Item extends StoredRecord>(
@@ -34,15 +30,16 @@ export function* baseOfExport<Item extends StoredRecord>(
   records: readonly Item[],
   exportedAt: string,
   kind: FileKindName,
+  guards: readonly number[] = [],
 ): Work<Base> {
   const { columns, toCells } = definition;
   const printLine = createLinePrinter(columns);
   const detailOf = createDetailer(definition);
-  const lines = yield* mapEach(records, (record) => {
+  const lines = yield* mapEach(records, (record, index) => {
     const cells = toCells(record);
     return packLine({
       standing: STANDING.same,
-      guards: kind === "text" ? guardsOf(columns, cells) : 0,
+      guards: guards[index] ?? 0,
       prints: printLine(cells),
       documentMark: kind === "documents" ? documentMarkOf(record) : "",
       detail: detailOf(cells, record),
@@ -68,48 +65,52 @@ export function* baseOfImport<Item extends StoredRecord>(
 ): Work<Base> {
   const { columns, categoryColumn, zoned, toCells } = definition;
   const { file } = plan;
-  const printRecord = createLinePrinter(columns);
   const detailOf = createDetailer(definition);
-  const isUnsaid = (cell: string, at: number) =>
-    (at === categoryColumn && cell === "") ||
-    !!file.absentColumns?.includes(at);
+  const presets = columns.map(({ preset = "" }) => preset);
+
+  const guardsOf = ({ base, cells, prints }: FileLine<Item>, said: Cells) => {
+    if (!file.hasGuards || !(base?.guards || file.exports.length > 0)) return 0;
+    if (prints === base?.prints) return base.guards;
+    return toGuardBits(
+      cells.map(
+        (cell, at) =>
+          cell !== said[at] || (!!columns[at]?.isText && needsGuard(cell)),
+      ),
+    );
+  };
 
   const describe = (
     line: FileLine<Item>,
     record: Item | undefined,
     id: string,
   ) => {
-    const { base, cells } = line;
+    const { base } = line;
     const said = withoutGuards(line);
     const stored = record ? toCells(record) : said;
-    const agrees = (cell: string, at: number) =>
-      isUnsaid(cell, at) ||
-      (cell || (columns[at]?.preset ?? "")) === stored[at];
-    // Where the file says nothing, the base goes on with what was there.
-    const before =
-      base?.prints ??
-      printRecord(
-        stored.map((cell, at) =>
-          isUnsaid(cells[at] as string, at) ? cell : "",
-        ),
-      );
-    const prints = cells.reduce(
-      (all, cell, at) =>
-        all + fingerprintAt(isUnsaid(cell, at) ? before : line.prints, at),
-      "",
-    );
+    let { prints } = line;
+    let standing: string = record ? STANDING.same : STANDING.deleted;
+    for (let at = 0; at < said.length; at++) {
+      const isSame = (said[at] || presets[at]) === stored[at];
+      if (
+        said[at] !== "" ||
+        (at !== categoryColumn && !file.absentColumns?.includes(at))
+      ) {
+        if (record && !isSame) standing = STANDING.different;
+      } else if (base || !isSame) {
+        // Where the file says nothing, the base goes on with what was there.
+        prints = withFingerprint(
+          prints,
+          at,
+          base
+            ? fingerprintAt(base.prints, at)
+            : fingerprint(stored[at] as string),
+        );
+      }
+    }
     const isOtherTime = zoned && said[zoned.column] !== stored[zoned.column];
-    const stillGuarded = said.reduce(
-      (bits, cell, at) => (cell === cells[at] ? bits : bits | (1 << at)),
-      0,
-    );
     return packLine({
-      standing: !record
-        ? STANDING.deleted
-        : said.every(agrees)
-          ? STANDING.same
-          : STANDING.different,
-      guards: file.hasGuards ? guardsOf(columns, cells) | stillGuarded : 0,
+      standing,
+      guards: guardsOf(line, said),
       prints,
       documentMark: documentMarkOf(line.document),
       detail: isOtherTime ? (base?.detail ?? "") : detailOf(said, record),

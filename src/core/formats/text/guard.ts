@@ -3,6 +3,8 @@ import { MONTHS } from "@/utils/constants/months";
 // Exported files depend on this test: a cell that it guards today must be
 // unguarded by every later version.
 const MAY_NEED_GUARD = /^['\s=+\-@#tfv]|[0-9０-９]/i;
+/** The pattern of a cell that is sure to need no guard, escape or quotes. */
+export const PLAIN_CELL = String.raw`(?![\s"'=+@#-]|[Tt][Rr][Uu]|[Ff][Aa][Ll]|[Vv][Ee][Rr])[^\t\n\\0-9０-９]*`;
 const FORMULA_OR_HEADER = /^([=+\-@]|#!)/;
 const TRUTH_VALUE = /^(true|false|verdadero|falso)$/i;
 const SHORT_INTEGER = /^'*(0|[1-9]\d{0,10})$/;
@@ -42,3 +44,10 @@ export const guard = (cell: string): string =>
 
 export const unguard = (cell: string): string =>
   cell[0] === "'" && needsGuard(cell) ? cell.slice(1) : cell;
+
+/** Which of a line's cells are guarded, as a bit for each. */
+export const toGuardBits = (areGuarded: readonly boolean[]): number =>
+  areGuarded.reduce(
+    (bits, isGuarded, at) => bits | (Number(isGuarded) << at),
+    0,
+  );

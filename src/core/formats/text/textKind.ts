@@ -13,7 +13,7 @@ export const textKind: FileKind = {
     );
   },
   *write(definition, records, mark) {
-    const content = yield* toExportText(definition, records, mark);
-    return { content, extension: "txt", mimeType: "text/plain" };
+    const text = yield* toExportText(definition, records, mark);
+    return { ...text, extension: "txt", mimeType: "text/plain" };
   },
 };
