@@ -23,13 +23,20 @@ const readAgain = () =>
     })
     .then(readSettings);
 
+/** After Try again, iOS would report what it failed to read as gone. */
+const canReadAnew = () =>
+  !keyValueStore.forgetsUnreadKeys ||
+  Object.values(SECTIONS).every(
+    ({ useStore }) => useStore.getState().status !== "unreadable",
+  );
+
 /** Loads what is stored and keeps reminders, the calendar and the safety copy in step with it. */
 export const launch = async (): Promise<() => void> => {
   await keyValueStore.checkAccess?.().catch((error: unknown) => {
     void tell(t("storage.blockedTitle"), t("storage.blocked"));
     throw error;
   });
-  await database.reset();
+  if (canReadAnew()) await database.reset();
   await claimSafetyCopy();
   for (const section of Object.values(SECTIONS)) {
     const name = t(`${section.definition.name}.title`);

@@ -1,10 +1,11 @@
-import { screen } from "@testing-library/react-native";
+import { render, screen } from "@testing-library/react-native";
+import { App } from "@/app/App";
 import { SECTIONS } from "@/features/Backup/services/sections";
 import { disk } from "../standIns/asyncStorage";
 import { picker } from "../standIns/documentPicker";
 import { drive } from "../standIns/fileSystem";
 import { shareDialog } from "../standIns/sharing";
-import { fill, launch, restart, tap } from "./app";
+import { fill, launch, restart, tap, wait } from "./app";
 import {
   entry,
   pickBackup,
@@ -130,4 +131,17 @@ test("Full backup saves what could be read, and says what is missing", async () 
   const saved = JSON.parse(savedFiles()["partial-backup-2027-03-01.json"]);
   expect(saved.dictionary.map(({ key }) => key)).toEqual(KEYS.slice(5));
   expect(screen.getByText(NEVER)).toBeVisible();
+});
+
+test("launching again in one process does not take an unread section for a lost one", async () => {
+  await replaceWith({ dictionary });
+  await screen.unmount();
+  disk.failWhen(({ key }) => key === "dictionary.0");
+  await launch();
+  await screen.unmount();
+  disk.failWhen(() => false);
+  await render(<App />);
+  await wait(500);
+  await restart();
+  expect(storedKeys()).toEqual(KEYS);
 });

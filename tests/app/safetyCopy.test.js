@@ -1,7 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { disk } from "../standIns/asyncStorage";
 import { drive } from "../standIns/fileSystem";
+import { phone } from "../standIns/phone";
 import { add, launch, restart, tap, wait } from "./app";
 import { entry, replaceWith, savedFiles, storedKeys } from "./backups";
 
@@ -37,6 +38,15 @@ test("storage that comes back empty is restored from a copy that no cloud sees",
   await restart();
   expect(offer()).toBeNull();
   expect(storedKeys()).toEqual(["apple"]);
+});
+
+test("leaving the app renews the copy at once", async () => {
+  await add({ Key: "pear", Value: "fruit" });
+  expect(copiedText()).not.toContain("pear");
+  phone.leaveApp();
+  await wait(0);
+  expect(copiedText()).toContain("pear");
+  await act(() => phone.returnToApp());
 });
 
 test("Not now keeps the copy through new entries and restarts", async () => {
