@@ -153,6 +153,20 @@ test.each([
   expect(linesOf(text, { split })).toEqual(lines);
 });
 
+test("commas in a typed list's numbers separate nothing", () => {
+  expect(linesOf("mil - 1,000\nmillón - 1,000,000\nuno - 1")).toEqual([
+    ["mil", "1,000"],
+    ["millón", "1,000,000"],
+    ["uno", "1"],
+  ]);
+});
+
+test("notes without category or title are still split at tabs", () => {
+  expect(linesOf("\t\teggs, milk", { isDocument: false }, "notes")).toEqual([
+    ["", "", "eggs, milk"],
+  ]);
+});
+
 test("words alone have no value column, so they empty no value", () => {
   const { checked } = read("sol\nluna", { split: "words" });
   expect(checked.absentColumns).toEqual([1, 2]);

@@ -1,6 +1,8 @@
 import countBy from "lodash/countBy";
 import maxBy from "lodash/maxBy";
 
+export const NEARLY_ALL = 0.75;
+
 /** The share of items that pass a test, from 0 to 1. */
 export const shareOf = <Item>(
   items: readonly Item[],

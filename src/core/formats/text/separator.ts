@@ -1,7 +1,7 @@
 import compact from "lodash/compact";
 import maxBy from "lodash/maxBy";
 import { isAppHeader } from "@/core/formats/table/appHeader";
-import { shareOf, usualLength } from "@/core/formats/table/shares";
+import { NEARLY_ALL, shareOf, usualLength } from "@/core/formats/table/shares";
 import type { Row } from "@/core/formats/table/types";
 import {
   createLineReader,
@@ -49,9 +49,14 @@ const csvFits = (text: string, separator: string, isWordList: boolean) => {
     cells.slice(1).some((it) => /^\S/.test(it)),
   );
   const loose = shareWith(([key = ""]) => !isWordList || !firstTypedIn(key));
+  // As in "mil - 1,000": the meanings of a typed list make no even columns.
+  const isTyped =
+    isWordList &&
+    even < NEARLY_ALL &&
+    shareOf(rows, ({ cells: [key = ""] }) => !!firstTypedIn(key)) >= NEARLY_ALL;
   return {
     merit: even + tidy / 2,
-    tight: { separator, share: tight },
+    tight: { separator, share: isTyped ? 0 : tight },
     loose: { separator, share: loose },
   };
 };
@@ -87,7 +92,9 @@ export const detectSeparator = (
   const bare =
     named || !start.includes('"') ? start : start.replace(QUOTED_CELL, "$1x");
   const tabbed = sampleRecords(createRowReader(bare, "\t"));
-  const tab = { separator: "\t", share: shareOf(tabbed, hasTabAfterText) };
+  // A note's line starts with a tab where it has no category.
+  const hasTab = isWordList ? hasTabAfterText : isSplit;
+  const tab = { separator: "\t", share: shareOf(tabbed, hasTab) };
   if (named ? tabbed.some(isSplit) : tab.share > 0.5) return "\t";
 
   const mayBeTyped = isWordList && !isExport;

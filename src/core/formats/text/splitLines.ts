@@ -1,4 +1,4 @@
-import { shareOf } from "@/core/formats/table/shares";
+import { NEARLY_ALL, shareOf } from "@/core/formats/table/shares";
 import type { Row, Split, Table } from "@/core/formats/table/types";
 import {
   isDecoration,
@@ -12,7 +12,6 @@ import { createTypedSplitter } from "@/core/formats/text/typedSeparators";
 import { each, mapEach, type Work } from "@/utils/functions/work";
 
 const SAMPLE_LINES = 1000;
-const NEARLY_ALL = 0.75;
 /** Before a separator, a number or a dash is the key itself. */
 export const BULLET_OR_NUMBER =
   /^(?:[-*+–—]\s+(?:\[[ x]\] )?|[•·◦▪‣●○・]\s*|\(?\d{1,7}(?:[.)、．](?!\d)|-\s)\s*)(?!\s|[-–—=:]\s)/;
