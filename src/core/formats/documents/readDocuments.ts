@@ -1,3 +1,4 @@
+import { decodeFile } from "@/core/formats/decode";
 import { isPartOfExport } from "@/core/formats/documents/folders";
 import { isTable } from "@/core/formats/documents/isTable";
 import { isJson, isMarkdown } from "@/core/formats/documents/names";
@@ -9,6 +10,7 @@ import { readNotes } from "@/core/formats/documents/readNotes";
 import { sortFiles } from "@/core/formats/documents/sortFiles";
 import { toDocuments } from "@/core/formats/documents/toDocuments";
 import { findLayout } from "@/core/formats/table/layout";
+import { isBlank } from "@/core/formats/text/rows";
 import { textKind } from "@/core/formats/text/textKind";
 import type { Content, ReadOptions, Source } from "@/core/formats/types";
 import { refuseCompoundFile } from "@/core/formats/workbook/compoundFile";
@@ -29,7 +31,8 @@ function* readAsTable(
   if (!table || (isJson(source.name) && table.exports.length === 0)) {
     return undefined;
   }
-  const isChosen = options.isDocument === false || options.columns;
+  const isChosen =
+    options.isDocument === false || options.columns || options.split;
   return isChosen || isTable(table, findLayout(table, definition, options))
     ? content
     : undefined;
@@ -44,7 +47,11 @@ export function* readDocuments(
   const [only] = sources.length === 1 ? sources : [];
   if (only) refuseCompoundFile(only.bytes);
   const isArchive = !!only && isAnyArchive(only.bytes);
-  const mayBeTable = !!only && !isArchive && !isMarkdown(only.name);
+  // A blank file is a table with no rows, and so makes no note.
+  const mayBeTable =
+    !!only &&
+    !isArchive &&
+    (!isMarkdown(only.name) || isBlank(decodeFile(only.bytes)));
   const table = mayBeTable && (yield* readAsTable(only, definition, options));
   if (table) return table;
 

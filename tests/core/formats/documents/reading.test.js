@@ -151,6 +151,10 @@ describe("a lone text file", () => {
     ).toEqual([["", "Columns", body]]);
   });
 
+  test.each(["a.md", "a.txt"])("%s that is blank makes no note", (name) => {
+    expect(pick({ [name]: "\ufeff \n" }).rows).toEqual([]);
+  });
+
   test("is read the other way if the user says so", () => {
     const file = { "a.txt": "Home\tList\teggs\nstray" };
     expect(pick(file).canBeTable).toBe(true);
