@@ -25,11 +25,12 @@ export const createZone = (timeZone: string): Zone => {
   const askOffset = (instant: number) => {
     const at = Math.max(EARLIEST, Math.floor(instant / 1000) * 1000);
     // Not formatToParts, which mislabels parts on iOS.
-    const [month = 1, day, year = 0, ...time] = formatter
+    const [month = 1, day, year = 0, hour = 0, ...rest] = formatter
       .format(at)
       .split(/\D+/)
       .map(Number);
-    return Date.UTC(year, month - 1, day, ...time) - at;
+    // Android may call the hour after midnight 24, whatever `hourCycle` says.
+    return Date.UTC(year, month - 1, day, hour % 24, ...rest) - at;
   };
   // Each question is a native call, so days without a change share the answer.
   const offsetOnDay = memoize((day: number) => askOffset(day * DAY_MS));

@@ -77,3 +77,16 @@ test("half-typed text is no time, in a new zone too", () => {
   followZone("Asia/Tokyo");
   expect(atLocalTime("2027-0", "9:").getTime()).toBeNaN();
 });
+
+// Hermes on Android writes every 24-hour clock with ICU's "k".
+test("a phone that calls the hour after midnight 24 gives the right day", () => {
+  const { DateTimeFormat } = Intl;
+  jest
+    .spyOn(Intl, "DateTimeFormat")
+    .mockImplementationOnce(
+      (locale, options) =>
+        new DateTimeFormat(locale, { ...options, hourCycle: "h24" }),
+    );
+  followZone("Europe/London");
+  expect(localDayAndTime("2027-01-15T09:00:00Z")).toBe("2027-01-15 09:00");
+});
