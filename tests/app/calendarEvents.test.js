@@ -154,10 +154,15 @@ test("Replace leaves exactly the backup's events", async () => {
   }
 });
 
-test("Merge passes a newer text on to the event", async () => {
+test("Merge changes and adds events, and its Undo takes both back", async () => {
+  await addLinked("Bank");
   const updatedAt = new Date(Date.now() + 1000).toISOString();
-  await restore(backUp({ title: "Doctor", updatedAt }), "Merge");
-  expect(titles()).toEqual(["Doctor"]);
+  const backup = backUp({ title: "Doctor", updatedAt });
+  await remove(/^Bank/);
+  await restore(backup, "Merge");
+  expect(titles()).toEqual(["Doctor", "Doctor"]);
+  await tap(/^Undo/);
+  expect(titles()).toEqual(["Dentist"]);
 });
 
 test("on a phone of the other kind, a restore asks once and edits work", async () => {
