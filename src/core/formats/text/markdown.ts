@@ -3,15 +3,19 @@ import type { Row, Table } from "@/core/formats/table/types";
 import { splitCells, unquote } from "@/core/formats/text/rows";
 import { each, type Work } from "@/utils/functions/work";
 
-const FENCE_OR_RULE = /^\s*(?:(?:```|~~~)[`~]*[a-z]*|[-=*_][-=*_+]{2,})\s*$/i;
+const FENCE = /^\s*(?:```|~~~)[`~]*[a-z]*\s*$/i;
+const RULE = /^\s*[-=*_][-=*_+]{2,}\s*$/;
 const HEADING = /^#{1,6} +[^-–—=:→ ]/;
 const RULE_CELL = /^:?[-–—]+:?$/;
 const BOLD_CELL = /^\*\*([^*]+)\*\*$/;
 /** Stands for `\|` while a row is split. No file that is read holds it. */
 const ESCAPED_BAR = "\0";
 
+export const isFence = (line: string): boolean => FENCE.test(line);
+
 /** Whether a line is a code fence or a rule across the page. */
-export const isDecoration = (line: string): boolean => FENCE_OR_RULE.test(line);
+export const isDecoration = (line: string): boolean =>
+  isFence(line) || RULE.test(line);
 
 export const isHeading = (line: string): boolean => HEADING.test(line);
 

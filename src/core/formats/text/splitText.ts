@@ -2,7 +2,7 @@ import { isAppHeader, readAppHeaders } from "@/core/formats/table/appHeader";
 import { isWordList } from "@/core/formats/table/choice";
 import type { Row, Span, Split, Table } from "@/core/formats/table/types";
 import { BYTE_ORDER_MARK } from "@/core/formats/text/exportText";
-import { isDecoration } from "@/core/formats/text/markdown";
+import { isDecoration, isFence } from "@/core/formats/text/markdown";
 import { readPreamble } from "@/core/formats/text/preamble";
 import {
   createLineReader,
@@ -89,12 +89,14 @@ export function* splitText(
   const rows: Row[] = [];
   const headerRows: Cells[] = [];
   const spans: Span[] = [];
+  // In a note, a rule may open front matter.
+  const isSkipped = isWordList(definition) ? isDecoration : isFence;
   const lastHeaderLine = lineAt(body, body.lastIndexOf("#!"));
   const nextRow = readRows((span) => spans.push(span));
   yield* eachRow(nextRow, lineCount, (row) => {
     const { line, cells } = row;
     if (line <= lastHeaderLine && isAppHeader(cells)) headerRows.push(cells);
-    else if (cells.length > 1 || !isDecoration(cells[0] as string)) {
+    else if (cells.length > 1 || !isSkipped(cells[0] as string)) {
       rows.push(row);
     }
   });
