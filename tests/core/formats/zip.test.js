@@ -1,7 +1,8 @@
 import { readFileSync } from "node:fs";
 import fc from "fast-check";
 import { unzipSync, zipSync } from "fflate";
-import { inflateEntry, isZip, listZip } from "@/core/formats/zip/readZip";
+import { isZip } from "@/core/formats/zip/isZip";
+import { inflateEntry, listZip } from "@/core/formats/zip/readZip";
 import { writeZip } from "@/core/formats/zip/writeZip";
 import { Refusal } from "@/utils/functions/problem";
 import { finish } from "@/utils/functions/work";
@@ -66,6 +67,11 @@ describe("reading an archive", () => {
       const { archive, entryAt } = archiveOf("a", numbers(count));
       archive.writeUInt32LE(value, entryAt + field);
       expect(() => unpack(archive)).toThrow(code);
+    });
+
+    test("takes it stored without compression", () => {
+      const archive = zipSync({ a: bytesOf(numbers(count)) }, { level: 0 });
+      expect(unpack(archive)).toEqual({ a: numbers(count) });
     });
 
     test("gives the right content or a refusal, whichever byte is wrong", () => {

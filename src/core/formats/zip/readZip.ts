@@ -1,10 +1,10 @@
+import { crc32 } from "@exodus/bytes/crc.js";
 import { Inflate, inflateSync, ZipPassThrough } from "fflate";
 import { readDirectory, type ZipEntry } from "@/core/formats/zip/directory";
 import { MAX_FILE_MEGABYTES, MEGABYTE } from "@/utils/constants/limits";
 import { Refusal } from "@/utils/functions/problem";
 import type { Work } from "@/utils/functions/work";
 
-export { isZip } from "@/core/formats/zip/isZip";
 export type { ZipEntry };
 
 const METHOD = { stored: 0, deflated: 8 };
@@ -35,31 +35,41 @@ export const checkInflatedSize = (size: number): void => {
   }
 };
 
-/** Gives a function that turns each next piece of an entry into its content. */
-const createInflater = (
-  { size, packed }: ZipEntry,
-  isWhole: boolean,
-): ((piece: Uint8Array) => Uint8Array) => {
-  if (packed.isEncrypted) throw new Refusal({ code: "zipEncrypted" });
-  if (packed.method === METHOD.stored) return (piece) => piece;
-  if (packed.method !== METHOD.deflated) {
-    throw new Refusal({ code: "zipUnknownMethod" });
-  }
-  if (isWhole) {
-    // The byte to spare shows an entry that is longer than it says.
-    return (piece) => inflateSync(piece, { out: new Uint8Array(size + 1) });
-  }
-  let inflated = new Uint8Array(0);
+/** Yields an entry's content in order, and returns its checksum. */
+type Contents = Generator<Uint8Array, number, void>;
+
+function* inflateWhole(data: Uint8Array, { size, packed }: ZipEntry): Contents {
+  // The byte to spare shows an entry that is longer than it says.
+  const content =
+    packed.method === METHOD.stored
+      ? data
+      : inflateSync(data, { out: new Uint8Array(size + 1) });
+  yield content;
+  return crc32(content);
+}
+
+function* inflateInPieces(
+  data: Uint8Array,
+  { name, packed }: ZipEntry,
+): Contents {
+  let content = data;
   let silence = 0;
-  const stream = new Inflate((content) => (inflated = content));
-  return (piece) => {
-    stream.push(piece);
+  const stream = new Inflate((inflated) => (content = inflated));
+  // Unlike `crc32`, it takes its input in pieces.
+  const checksum = new ZipPassThrough(name);
+  checksum.ondata = () => {};
+  for (let from = 0; from < data.length; from += PACKED_STEP) {
+    const piece = data.subarray(from, from + PACKED_STEP);
+    if (packed.method === METHOD.stored) content = piece;
+    else stream.push(piece);
     // The stream copies whatever follows its end again with every piece.
-    silence = inflated.length > 0 ? 0 : silence + piece.length;
+    silence = content.length > 0 ? 0 : silence + piece.length;
     if (silence > LONGEST_SILENCE) throw new Error("Data after the end");
-    return inflated;
-  };
-};
+    checksum.push(content, from + PACKED_STEP >= data.length);
+    yield content;
+  }
+  return checksum.crc >>> 0;
+}
 
 /**
  * Hands over an entry's content piece by piece. That it was whole is known
@@ -72,29 +82,28 @@ export function* streamEntry(
 ): Work<void> {
   const { size, packed } = entry;
   checkInflatedSize(size);
-  const isWhole = Math.max(size, packed.size) <= LARGEST_UNSTREAMED;
-  const step = isWhole ? packed.size : PACKED_STEP;
-  const inflate = createInflater(entry, isWhole);
-  const data = bytes.subarray(packed.start, packed.start + packed.size);
-  // It counts and checksums what passes through it.
-  const tally = new ZipPassThrough(entry.name);
-  tally.ondata = () => {};
-
-  for (let from = 0; from < data.length; from += step) {
-    const content = orDamaged(() => inflate(data.subarray(from, from + step)));
-    if (tally.size + content.length > size) {
-      throw new Refusal({ code: "zipUnderstated" });
-    }
-    for (let at = 0; at < content.length; at += INFLATED_STEP) {
-      const piece = content.subarray(at, at + INFLATED_STEP);
-      take(piece, tally.size);
-      tally.push(piece);
-      yield tally.size / size;
-    }
+  if (packed.isEncrypted) throw new Refusal({ code: "zipEncrypted" });
+  if (!Object.values(METHOD).includes(packed.method)) {
+    throw new Refusal({ code: "zipUnknownMethod" });
   }
-  tally.push(new Uint8Array(0), true);
-  if (tally.size !== size || tally.crc >>> 0 !== packed.checksum) {
-    throw new Refusal({ code: "zipDamaged" });
+  const data = bytes.subarray(packed.start, packed.start + packed.size);
+  const isSmall = Math.max(size, packed.size) <= LARGEST_UNSTREAMED;
+  const contents = (isSmall ? inflateWhole : inflateInPieces)(data, entry);
+
+  for (let offset = 0; ;) {
+    const { done, value } = orDamaged(() => contents.next());
+    if (done) {
+      if (offset === size && value === packed.checksum) return;
+      throw new Refusal({ code: "zipDamaged" });
+    }
+    if (offset + value.length > size)
+      throw new Refusal({ code: "zipUnderstated" });
+    for (let at = 0; at < value.length; at += INFLATED_STEP) {
+      const piece = value.subarray(at, at + INFLATED_STEP);
+      take(piece, offset);
+      offset += piece.length;
+      yield offset / size;
+    }
   }
 }
 
