@@ -132,7 +132,7 @@ export const ExportSheet = <Item extends StoredRecord>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={base.gutter}
       >
-        <Text style={base.text}>{t("export.scope")}</Text>
+        <Text variant="titleMedium">{t("export.scope")}</Text>
         <Pills
           label={t("export.scope")}
           options={options}
@@ -151,7 +151,9 @@ export const ExportSheet = <Item extends StoredRecord>({
         )}
         {fileKinds.length > 1 && (
           <>
-            <Text style={base.text}>{t("export.kind")}</Text>
+            <Text variant="titleMedium" style={base.titledForm}>
+              {t("export.kind")}
+            </Text>
             <Pills
               label={t("export.kind")}
               options={fileKinds.map((value) => ({
