@@ -1,4 +1,5 @@
 import find from "lodash/find";
+import uniqBy from "lodash/uniqBy";
 import type { Sheet } from "@/core/formats/table/types";
 import { fromXmlText } from "@/core/formats/workbook/escapes";
 import type { Parts } from "@/core/formats/workbook/parts";
@@ -55,7 +56,7 @@ export function* readOutline(parts: Parts): Work<Outline> {
     },
   });
   return {
-    sheets,
+    sheets: uniqBy(sheets, ({ path }) => path.toLowerCase()),
     stringsPath: pathOf("sharedStrings"),
     stylesPath: pathOf("styles"),
     isFrom1904,

@@ -4,7 +4,7 @@ import type { AppHeaders, Row, Table } from "@/core/formats/table/types";
 import { isBlank } from "@/core/formats/text/rows";
 import type { SheetRow } from "@/core/formats/workbook/grid";
 import type { SectionColumns } from "@/core/sections/types";
-import { each, type Work } from "@/utils/functions/work";
+import { each, filterEach, type Work } from "@/utils/functions/work";
 
 /** The hidden sheet that holds what a text export has in its first line. */
 export const MARK_SHEET = "pk-export";
@@ -64,7 +64,7 @@ export function* toExportedTable(
   return {
     exports,
     columnNames: header?.cells.map((cell) => cell.trim().toLowerCase()),
-    rows: rows.filter((row) => row !== header),
+    rows: yield* filterEach(rows, (row) => row !== header),
   };
 }
 

@@ -41,7 +41,7 @@ export const openParts = (bytes: Uint8Array) => {
   let bytesExpected = Infinity;
 
   /** Names the parts that count towards the size limit and the progress. */
-  const expect = (paths: readonly string[]) => {
+  const planToRead = (paths: readonly string[]) => {
     bytesRead = 0;
     bytesExpected = sumBy(paths.map(entryAt), ({ size, packed }) =>
       Math.max(size, packed.size),
@@ -91,5 +91,5 @@ export const openParts = (bytes: Uint8Array) => {
     return links;
   }
 
-  return { has, expect, parse, linksOf };
+  return { has, planToRead, parse, linksOf };
 };

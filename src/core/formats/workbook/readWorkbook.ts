@@ -25,7 +25,7 @@ function* openWorkbook(
   const parts = openParts(bytes);
   const { sheets, stringsPath, stylesPath, isFrom1904 } =
     yield* readOutline(parts);
-  parts.expect(
+  parts.planToRead(
     compact([stringsPath, stylesPath, ...sheets.map(({ path }) => path)]),
   );
   const isExact = columns.some(({ isText }) => !isText);

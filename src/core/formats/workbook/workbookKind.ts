@@ -1,6 +1,7 @@
 import type { Table, TableOptions } from "@/core/formats/table/types";
 import type { FileKind, Source } from "@/core/formats/types";
 import { refuseCompoundFile } from "@/core/formats/workbook/compoundFile";
+import { refuseMarkupFile } from "@/core/formats/workbook/markupFile";
 import { isZip } from "@/core/formats/zip/isZip";
 
 // Required on first use, so that a launch does not pay for their libraries.
@@ -22,6 +23,7 @@ export const workbookKind: FileKind = {
   *read([source], definition, { sheet }) {
     if (!source) return undefined;
     refuseCompoundFile(source.bytes);
+    refuseMarkupFile(source.bytes);
     if (!isZip(source.bytes)) return undefined;
     const section = definition.name;
     const last = lastRead.get(source);

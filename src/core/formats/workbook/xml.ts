@@ -11,7 +11,7 @@ export type XmlListener = {
   text?: (xml: string) => void;
 };
 
-/** Thirty times the longest cell that Excel allows. */
+/** Far more than the longest cell that Excel allows, however it is escaped. */
 const LONGEST_RUN = 1_000_000;
 const DEEPEST_NESTING = 100;
 
