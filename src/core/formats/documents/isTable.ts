@@ -22,12 +22,12 @@ export const isTable = (table: Table, layout: Layout): boolean => {
   if (rows[0]?.cells.join() === FRONT_MATTER_START) return false;
   const isLabelled =
     columnNames || syntax?.anki || layout.headerRow !== undefined;
-  if (isLabelled || rows.length === 0) return true;
+  if (isLabelled) return true;
   const isTabbed = syntax?.separator === "\t";
   const isSplit = /^[;,]$/.test(syntax?.separator ?? "") && rows.length > 1;
   const sample = rows.slice(0, SAMPLE_ROWS);
   const records = sample.filter(
     (row) => hasNoteCells(row) && (isTabbed || (isSplit && !isPunctuated(row))),
   );
-  return records.length >= sample.length * NEARLY_ALL;
+  return records.length > 0 && records.length >= sample.length * NEARLY_ALL;
 };

@@ -18,6 +18,9 @@ import type { SectionColumns } from "@/core/sections/types";
 import { Refusal } from "@/utils/functions/problem";
 import type { Work } from "@/utils/functions/work";
 
+/** Such a file is a table with no rows, and so makes no note. */
+const isBlankFile = ({ bytes }: Source) => isBlank(decodeFile(bytes));
+
 /** A lone text file's rows, unless it is one note. */
 function* readAsTable(
   source: Source,
@@ -31,6 +34,7 @@ function* readAsTable(
   if (!table || (isJson(source.name) && table.exports.length === 0)) {
     return undefined;
   }
+  if (table.rows.length === 0 && isBlankFile(source)) return content;
   const isChosen =
     options.isDocument === false || options.columns || options.split;
   return isChosen || isTable(table, findLayout(table, definition, options))
@@ -47,11 +51,8 @@ export function* readDocuments(
   const [only] = sources.length === 1 ? sources : [];
   if (only) refuseCompoundFile(only.bytes);
   const isArchive = !!only && isAnyArchive(only.bytes);
-  // A blank file is a table with no rows, and so makes no note.
   const mayBeTable =
-    !!only &&
-    !isArchive &&
-    (!isMarkdown(only.name) || isBlank(decodeFile(only.bytes)));
+    !!only && !isArchive && (!isMarkdown(only.name) || isBlankFile(only));
   const table = mayBeTable && (yield* readAsTable(only, definition, options));
   if (table) return table;
 

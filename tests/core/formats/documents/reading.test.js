@@ -137,6 +137,7 @@ describe("a lone text file", () => {
     ["\t\tindented\n\t\tlines", false],
     ["Sizes\nS\tM\tL\n1\t2\t3", false],
     ["#!/bin/sh\necho hello", false],
+    ["#! ring the vet", false],
     ["[1] see page 3", false],
   ])("%j is a table: %s", (text, isTable) => {
     const read = pick({ "Name.txt": text });
