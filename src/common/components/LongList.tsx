@@ -65,14 +65,14 @@ export const LongList = <Row,>({
   const [isLoaded, setIsLoaded] = useState(false);
   useEffect(
     () => ref.current?.scrollToOffset({ offset: 0, animated: false }),
-    [subject],
+    [ref, subject],
   );
   useEffect(() => {
     if (!target || reached.has(target) || !ref.current) return;
     if (!isLoaded || target.index >= count) return;
     reached.add(target);
     scrollTo(ref.current, target);
-  }, [target, count, isLoaded]);
+  }, [ref, target, count, isLoaded]);
   return (
     <FlashList
       ref={ref}
