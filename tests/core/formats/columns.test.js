@@ -25,6 +25,13 @@ test.each(["word\tpalabra", "Deutsch\tGerman", "back\tespalda", "no\tsi"])(
 );
 
 test.each([
+  "word 0\tmeaning 0\nword 1\tmeaning 1",
+  "atrás\tback\tUnit 1\nsol\tsun\tUnit 2",
+])("names with numbers are no header above others like them: %j", (text) =>
+  expect(linesOf(text)).toHaveLength(2),
+);
+
+test.each([
   [
     "a named column left of the key joins the value",
     "Level,Word,Meaning\nA1,sol,sun",

@@ -14,11 +14,18 @@ export const areLanguages = (cells: Cells): boolean =>
 const firstCellsOf = (rows: readonly Row[], column: number) =>
   rows.slice(0, SAMPLE_ROWS).map(({ cells }) => cells[column] ?? "");
 
+/** "Unit 1" above "Unit 2" is a category, and no column's name. */
+const isLikeThoseBelow = (cell: string, below: Cells): boolean =>
+  /\d/.test(cell) &&
+  shareOf(below, (other) => recognise(other) !== recognise(cell)) < 0.5;
+
 const hasTwoNames = (cells: Cells, below: readonly Row[]): boolean => {
   const isLoneTranslation = below.length === 0 && cells.length === 4;
   const meanings = cells.map((cell, at) => {
     const kind = recognise(cell)?.kind;
-    if (kind || isBlank(cell) || isLoneTranslation) return kind;
+    if (kind)
+      return isLikeThoseBelow(cell, firstCellsOf(below, at)) ? undefined : kind;
+    if (isBlank(cell) || isLoneTranslation) return undefined;
     const code = languageOf(cell);
     return code && !areLanguages(firstCellsOf(below, at))
       ? `:${code}`
