@@ -14,7 +14,7 @@ import { checkLength } from "@/utils/functions/text";
 export const entryChecks = {
   key: (text: string) => checkLength("key", text, 200, true),
   value: (text: string) => checkLength("value", text, 10_000),
-  category: (text: string) => checkLength("category", text, 200),
+  category: anyLength,
 };
 
 export const entrySchema = z.pipe(
@@ -22,8 +22,7 @@ export const entrySchema = z.pipe(
     id: recordId,
     key: checkedText(entryChecks.key),
     value: checkedText(entryChecks.value),
-    // The backup format sets no limit here.
-    category: checkedCategory(anyLength),
+    category: checkedCategory(entryChecks.category),
     ...recordTimes,
   }),
   z.transform((entry) =>

@@ -13,9 +13,6 @@ import type { StoredList } from "@/core/storage/types";
 
 type Read = Transaction["read"];
 
-/** More than can be in use at once. */
-const SLOTS = 48;
-
 /** A section's bases: an index, and a list of lines for each. It gives writes, and makes none. */
 export const createBaseStore = (section: StoredList<unknown>) => {
   const index: StoredList<BaseEntry> = {
@@ -54,7 +51,7 @@ export const createBaseStore = (section: StoredList<unknown>) => {
     const { records: entries } = await read(index);
     const { head, parts } = await read(section);
     const slot =
-      range(SLOTS).find((free) =>
+      range(entries.length + 1).find((free) =>
         entries.every((entry) => entry.slot !== free),
       ) ?? 0;
     const entry = {
@@ -103,9 +100,14 @@ export const createBaseStore = (section: StoredList<unknown>) => {
     },
 
     /** Also of lines that a damaged index no longer lists. */
-    clear: (): Write[] => [
+    clear: (storedKeys: readonly string[]): Write[] => [
       ...keepOnly([], []),
-      ...range(SLOTS).map((slot) => fill(slot)),
+      ...storedKeys.flatMap((key) => {
+        const slot = Number(key.slice(key.lastIndexOf("-") + 1));
+        return Number.isInteger(slot) && key === linesAt(slot).key
+          ? fill(slot)
+          : [];
+      }),
     ],
   };
 };

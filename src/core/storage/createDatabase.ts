@@ -30,6 +30,7 @@ export type Transaction = {
   read: <Item>(storedList: StoredList<Item>) => Promise<Snapshot<Item>>;
   /** Stores all of the lists or, if it rejects, none. */
   write: (writes: readonly Write[], pacing?: Pacing) => Promise<void>;
+  listKeys: () => Promise<readonly string[]>;
   findSetAside: () => Promise<SetAsideText[]>;
   /** Deletes set-aside text, and the parts that no head lists. */
   removeLeftovers: () => Promise<void>;
@@ -74,7 +75,7 @@ export const createDatabase = (deviceStore: KeyValueStore) => {
       if (wouldLoseUnreadKeys()) throw new Refusal({ code: "storageUnread" });
       await keyValueStore.setItem(key, text);
     },
-    // Each list that is not stored asks, and Replace reads hundreds of them.
+    // Each list that is not stored asks.
     keys: () => (listedKeys ??= keyValueStore.keys()),
   };
 
@@ -161,6 +162,7 @@ export const createDatabase = (deviceStore: KeyValueStore) => {
       return job({
         read,
         write,
+        listKeys: store.keys,
         findSetAside: () => findSetAside(store),
         removeLeftovers,
       });

@@ -158,7 +158,10 @@ export const createSectionStorage = <Item extends StoredRecord>(
     },
 
     /** Leaves nothing of what was there, version 1's list of exports included. */
-    replaceWrites: (records: readonly Item[]): Write[] => [
+    replaceWrites: (
+      records: readonly Item[],
+      storedKeys: readonly string[],
+    ): Write[] => [
       { storedList, records, isForced: true },
       {
         storedList: {
@@ -170,7 +173,7 @@ export const createSectionStorage = <Item extends StoredRecord>(
       },
       remember("import"),
       remember("merge"),
-      ...bases.clear(),
+      ...bases.clear(storedKeys),
     ],
 
     prepareUndoOf: async (transaction: Transaction, change: Change<Item>) =>

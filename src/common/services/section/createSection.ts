@@ -54,6 +54,5 @@ export const createSection = <Item extends StoredRecord>(
     canUndo: inOwnTransaction(storage.canUndo),
     readBases: inOwnTransaction(storage.readBases),
     noteExport: inOwnTransaction(storage.noteExport),
-    replaceWrites: storage.replaceWrites,
   };
 };

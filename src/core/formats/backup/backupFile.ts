@@ -1,7 +1,7 @@
 import sumBy from "lodash/sumBy";
 import * as z from "zod/mini";
-import { joinEqualKeys } from "@/core/formats/backup/joinEqualKeys";
 import { firstProblem, readRecords } from "@/core/formats/backup/readRecords";
+import { joinEqualKeys } from "@/core/merge/combine";
 import type { StoredRecord } from "@/core/records/types";
 import { dictionaryDefinition } from "@/core/sections/dictionaryDefinition";
 import type { DictEntry } from "@/core/sections/entry";
@@ -104,7 +104,9 @@ export function* readBackup(json: string): Work<Backup> {
   const entries = yield* readRecords(file.dictionary, dictionaryDefinition);
   return {
     exportedAt: file.exportedAt,
-    dictionary: yield* joinEqualKeys(entries),
+    dictionary: (yield* joinEqualKeys(dictionaryDefinition, entries)).filter(
+      (entry) => !!entry,
+    ),
     memories: yield* readRecords(file.memories, memoriesDefinition),
     todos: yield* readRecords(file.todos, todosDefinition),
     notes: yield* readRecords(file.notes, notesDefinition),

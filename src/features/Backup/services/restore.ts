@@ -80,12 +80,12 @@ export const pickBackup = async (): Promise<RestoreOffer | undefined> => {
 /** Puts a backup in the place of all sections, or of none. Resolves to whether it did. */
 export const replaceWithBackup = async (backup: Backup): Promise<boolean> => {
   const isRestored = await reportFailure(
-    database.transact(async ({ write, removeLeftovers }) => {
+    database.transact(async ({ write, listKeys, removeLeftovers }) => {
       const writes = await forEachSection(backup, async (section, added) => {
         const { records } = await runPaced(
           applyRevision([], { added }, section.definition),
         );
-        return section.replaceWrites(records);
+        return section.storage.replaceWrites(records, await listKeys());
       });
       await write(writes.flat());
       await removeLeftovers().catch(logAs("remove leftovers"));

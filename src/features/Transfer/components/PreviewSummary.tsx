@@ -91,7 +91,7 @@ export const PreviewSummary = <Item extends StoredRecord>({
         <>
           <TableSummary
             {...readingProps}
-            {...{ hasTargetCategory: !!targetCategory }}
+            hasTargetCategory={!!targetCategory}
             onChooseColumns={onChooseColumns}
           />
           <DocumentsSummary {...readingProps} sources={sources} />
