@@ -5,6 +5,7 @@ import type { ColumnChoice, Table } from "@/core/formats/table/types";
 import { unguard } from "@/core/formats/text/guard";
 import type * as Html from "@/core/formats/text/html";
 import { unescapeNewlines } from "@/core/formats/text/newlines";
+import { joinMeanings } from "@/core/sections/meanings";
 import type { Cells, SectionColumns } from "@/core/sections/types";
 import { cleanAndTrim, cleanText } from "@/utils/functions/text";
 
@@ -62,7 +63,7 @@ export const createRecordReader = (
     let joined = "";
     for (const index of choice[role] ?? []) {
       const text = cells[index] && readCell(cells[index], isUntrimmed);
-      if (text && text !== unwanted) joined += joined ? `\n${text}` : text;
+      if (text && text !== unwanted) joined = joinMeanings(joined, text);
     }
     return joined;
   };
