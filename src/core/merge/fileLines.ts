@@ -1,7 +1,5 @@
-import maxBy from "lodash/maxBy";
 import { createLinePrinter } from "@/core/merge/base";
-import { findShared } from "@/core/merge/pairing";
-import { compareWordings, toWording } from "@/core/merge/similarity";
+import { tellCopiesApart } from "@/core/merge/documentCopies";
 import type { Comparison, FileLine } from "@/core/merge/types";
 import type { StoredRecord } from "@/core/records/types";
 import { withCell } from "@/core/sections/cells";
@@ -48,31 +46,6 @@ function* findSpellings<Item extends StoredRecord>(
   return spellings;
 }
 
-/** Of documents with one id, all but the closest are copies made to start a new one. */
-function* disownCopies<Item extends StoredRecord>(
-  { definition: { toCells, nameColumn }, byId }: Comparison<Item>,
-  lines: readonly FileLine<Item>[],
-): Work<void> {
-  const groups = yield* findShared({
-    items: lines,
-    keyOf: ({ document }) => document?.id ?? "",
-  });
-  yield* each([...groups], ([id, members]) => {
-    const record = byId.get(id);
-    const stored = record ? toCells(record) : [];
-    const closest = maxBy(
-      members,
-      ({ cells }) =>
-        Number(cells[nameColumn] === stored[nameColumn]) / 2 +
-        compareWordings(stored.map(toWording), cells.map(toWording)).share,
-    );
-    for (const line of members) {
-      if (line !== closest)
-        line.document = { fileName: line.document?.fileName ?? "" };
-    }
-  });
-}
-
 /** A file's lines with their fingerprints, ready to be paired. */
 export function* toFileLines<Item extends StoredRecord>(
   comparison: Comparison<Item>,
@@ -103,6 +76,6 @@ export function* toFileLines<Item extends StoredRecord>(
       };
     },
   );
-  if (file.lines[0]?.document) yield* disownCopies(comparison, lines);
+  if (file.lines[0]?.document) yield* tellCopiesApart(comparison, lines);
   return lines;
 }

@@ -13,7 +13,7 @@ export function* pairWithRecords<Item extends StoredRecord>(
   isKnownFile: boolean,
 ): Work<void> {
   const {
-    definition: { entryColumns, sameRecord, toCells },
+    definition: { entryColumns, categoryColumn, sameRecord, toCells },
     records,
     byId,
     byKey,
@@ -53,20 +53,36 @@ export function* pairWithRecords<Item extends StoredRecord>(
     records.filter((record) => !claims.has(record)),
     (record) => withCells(record, toCells(record)),
   );
-  const { certain, likely = [] } = sameRecord;
-  // What a known file has gained is new, whatever it resembles.
-  for (const columns of isKnownFile ? certain : [...certain, ...likely]) {
-    const isLikely = likely.includes(columns);
+  function* pairBy(
+    columns: readonly number[],
+    isLikely: boolean,
+    isEligible: (line: FileLine<Item>) => boolean,
+  ) {
     const last = columns[columns.length - 1] as number;
     const keyOf = ({ cells }: { cells: Cells }) =>
       isLikely && !cells[last] ? "" : joinCells(cells, columns);
     [unpaired, free] = yield* pairOff(
-      // The line of a deleted record is not another's because it resembles it.
-      { items: unpaired.filter(({ one }) => !isLikely || !one.base), keyOf },
+      {
+        items: unpaired,
+        keyOf: (line) => (isEligible(line.one) ? keyOf(line) : ""),
+      },
       { items: free, keyOf },
       (line, record) =>
         Object.assign(line.one, { record: record.one, isLikely }),
       isLikely,
+    );
+  }
+  for (const columns of sameRecord.certain)
+    yield* pairBy(columns, false, () => true);
+  // What a known file has gained is new, whatever it resembles.
+  for (const columns of isKnownFile ? [] : (sameRecord.likely ?? [])) {
+    yield* pairBy(columns, true, ({ base }) => !base);
+    const anyCategory = columns.filter((at) => at !== categoryColumn);
+    if (anyCategory.length === columns.length) continue;
+    yield* pairBy(
+      anyCategory,
+      true,
+      ({ base, cells }) => !base && !cells[categoryColumn as number],
     );
   }
 }
