@@ -56,6 +56,7 @@ const importFile = <Item extends StoredRecord>(
   const { reading, plan } = finish(preview(options, context));
   if (!plan) throw new Error(describeNeededChoice(definition, reading));
   return {
+    reading,
     plan,
     ...finish(confirmImport(definition, plan, DECISIONS, nextStamp())),
   };
@@ -88,7 +89,7 @@ const check = <Item extends StoredRecord>(
   const held = flags.onto
     ? importFile(definition, flags.onto, {}, { records: [] })
     : undefined;
-  const { plan, records } = importFile(definition, path, options, {
+  const { reading, plan, records } = importFile(definition, path, options, {
     records: held?.records ?? [],
     bases: held && [finish(held.noteBase())],
     isKeepingMeanings: flags["keep-meanings"],
@@ -103,9 +104,9 @@ const check = <Item extends StoredRecord>(
     overwrite: overwritten,
     unchanged,
     repeated,
-    invalid: plan.invalid.map(({ line, problem }) => ({
+    invalid: plan.invalid.map(({ line, text, problem }) => ({
       line,
-      reason: describeProblem(problem),
+      reason: (reading.documents ? `${text}: ` : "") + describeProblem(problem),
     })),
     records: records.map((record) => toPrinted(record)),
   };

@@ -1,14 +1,11 @@
 import { FILE_KINDS } from "@/core/formats/fileKinds";
+import { checkRecordCount } from "@/core/formats/sourceSizes";
 import type { ExportMark, WrittenFile } from "@/core/formats/types";
 import type { Base } from "@/core/merge/base";
 import { baseOfExport } from "@/core/merge/noteBase";
 import type { StoredRecord } from "@/core/records/types";
 import type { FileKindName, SectionDefinition } from "@/core/sections/types";
-import {
-  MAX_FILE_MEGABYTES,
-  MAX_FILE_RECORDS,
-  MEGABYTE,
-} from "@/utils/constants/limits";
+import { MAX_FILE_MEGABYTES, MEGABYTE } from "@/utils/constants/limits";
 import { Refusal } from "@/utils/functions/problem";
 import type { Work } from "@/utils/functions/work";
 
@@ -28,12 +25,9 @@ export function* exportRecords<Item extends StoredRecord>(
   mark: ExportMark,
   kind: FileKindName = "text",
 ): Work<WrittenFile & { noteBase: () => Work<Base> }> {
-  const { write } = FILE_KINDS[kind];
-  if (!write) throw new Refusal({ code: "fileNotWritten" });
   // A file that Import would refuse is not written.
-  if (records.length > MAX_FILE_RECORDS)
-    throw new Refusal({ code: "tooManyRecords", limit: MAX_FILE_RECORDS });
-  const file = yield* write(definition, records, mark);
+  checkRecordCount(records.length);
+  const file = yield* FILE_KINDS[kind].write(definition, records, mark);
   if (isTooLarge(file.content))
     throw new Refusal({ code: "exportTooLarge", limit: MAX_FILE_MEGABYTES });
   return {

@@ -71,7 +71,7 @@ export type WrittenFile = {
   mimeType: string;
 };
 
-/** One kind of file: its reader and, where it can be exported, its writer. */
+/** One kind of file: its reader and its writer. */
 export type FileKind = {
   /** Gives nothing for sources of another kind. It may throw a `Refusal`. */
   read: (
@@ -79,7 +79,7 @@ export type FileKind = {
     definition: SectionColumns,
     options: ReadOptions,
   ) => Work<Content | undefined>;
-  write?: <Item extends StoredRecord>(
+  write: <Item extends StoredRecord>(
     definition: SectionDefinition<Item>,
     records: readonly Item[],
     mark: ExportMark,

@@ -15,7 +15,7 @@ const numbers = (count) =>
   Array.from({ length: count }, (_, index) => (index * 7919) % 10007).join();
 const unpack = (archive) =>
   Object.fromEntries(
-    listZip(archive).map((entry) => [
+    finish(listZip(archive)).map((entry) => [
       entry.name,
       Buffer.from(finish(inflateEntry(archive, entry))).toString(),
     ]),
@@ -30,7 +30,7 @@ const archiveOf = (name, text) => {
 describe("reading an archive", () => {
   test("takes zip64, with the exact time and without folders", () => {
     const archive = fixture("zip64");
-    expect(listZip(archive)).toMatchObject([
+    expect(finish(listZip(archive))).toMatchObject([
       { size: 126, modifiedAt: Date.UTC(2024, 4, 6, 7, 8, 9) },
     ]);
     expect(unpack(archive)).toEqual({
@@ -95,7 +95,9 @@ describe("reading an archive", () => {
 
   test("refuses one that is cut short", () => {
     const { archive } = archiveOf("a", numbers(100));
-    expect(() => listZip(archive.subarray(0, -30))).toThrow("zipDamaged");
+    expect(() => finish(listZip(archive.subarray(0, -30)))).toThrow(
+      "zipDamaged",
+    );
   });
 });
 
@@ -132,7 +134,9 @@ describe("writing an archive", () => {
       modifiedAt: +date,
     }));
     expect(
-      listZip(finish(writeZip(entries))).map(({ modifiedAt }) => modifiedAt),
+      finish(listZip(finish(writeZip(entries)))).map(
+        ({ modifiedAt }) => modifiedAt,
+      ),
     ).toEqual([+dates[0], undefined, +new Date(2099, 11, 31)]);
   });
 });

@@ -73,7 +73,9 @@ function* openArchive(
   isInner = false,
 ): Work<NoteFile[] | undefined> {
   if (!isZip(archive)) throw new Refusal({ code: "notZip" });
-  const entries = listZip(archive).filter(({ name }) => !CLUTTER.test(name));
+  const entries = (yield* listZip(archive)).filter(
+    ({ name }) => !CLUTTER.test(name),
+  );
   if (entries.some(({ name }) => OFFICE_PART.test(name))) return undefined;
   if (entries.some(({ packed }) => packed.isEncrypted)) {
     throw new Refusal({ code: "zipEncrypted" });

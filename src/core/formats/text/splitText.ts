@@ -1,3 +1,4 @@
+import { checkRecordCount } from "@/core/formats/sourceSizes";
 import { isAppHeader, readAppHeaders } from "@/core/formats/table/appHeader";
 import { isWordList } from "@/core/formats/table/choice";
 import type { Row, Span, Split, Table } from "@/core/formats/table/types";
@@ -44,9 +45,7 @@ function* checkRowCount(nextRow: RowReader, lineCount: number): Work<void> {
   yield* eachRow(nextRow, lineCount, ({ cells }) => {
     const count = isAppHeader(cells) ? ++headers : ++records;
     const together = records + headers - EXPORT_HEADER_LINES;
-    if (Math.max(count, together) > MAX_FILE_RECORDS) {
-      throw new Refusal({ code: "tooManyRecords", limit: MAX_FILE_RECORDS });
-    }
+    checkRecordCount(Math.max(count, together));
   });
 }
 

@@ -1,8 +1,8 @@
 import sortedIndexBy from "lodash/sortedIndexBy";
+import { checkRecordCount } from "@/core/formats/sourceSizes";
 import type { Row } from "@/core/formats/table/types";
 import { MAX_CELLS } from "@/core/formats/text/rows";
 import { checkInflatedSize } from "@/core/formats/zip/readZip";
-import { MAX_FILE_RECORDS } from "@/utils/constants/limits";
 import { Refusal } from "@/utils/functions/problem";
 
 export type SheetRow = Row & { isBold: boolean };
@@ -45,9 +45,7 @@ export const createGrid = () => {
 
   const addRow = (rows: SheetRow[], row: SheetRow) => {
     // One more may be the header.
-    if (rowCount++ > MAX_FILE_RECORDS) {
-      throw new Refusal({ code: "tooManyRecords", limit: MAX_FILE_RECORDS });
-    }
+    checkRecordCount(rowCount++);
     rows.push(row);
   };
 

@@ -3,7 +3,6 @@ import { fromXmlText } from "@/core/formats/workbook/escapes";
 import { createXmlReader, type XmlListener } from "@/core/formats/workbook/xml";
 import {
   checkInflatedSize,
-  listZip,
   streamEntry,
   type ZipEntry,
 } from "@/core/formats/zip/readZip";
@@ -27,9 +26,9 @@ const resolvePath = (folder: string, target: string): string => {
 };
 
 /** The XML files in a workbook's zip. Each function may throw a `Refusal`. */
-export const openParts = (bytes: Uint8Array) => {
+export const openParts = (bytes: Uint8Array, listed: readonly ZipEntry[]) => {
   const entries = new Map(
-    listZip(bytes).map((entry) => [entry.name.toLowerCase(), entry]),
+    listed.map((entry) => [entry.name.toLowerCase(), entry]),
   );
   const has = (path: string) => entries.has(path.toLowerCase());
   const entryAt = (path: string): ZipEntry => {

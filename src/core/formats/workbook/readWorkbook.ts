@@ -14,6 +14,7 @@ import { openParts } from "@/core/formats/workbook/parts";
 import { readSheet, type Workbook } from "@/core/formats/workbook/readSheet";
 import { readSharedStrings } from "@/core/formats/workbook/strings";
 import { readStyles } from "@/core/formats/workbook/styles";
+import { listZip } from "@/core/formats/zip/readZip";
 import type { SectionColumns } from "@/core/sections/types";
 import { Refusal } from "@/utils/functions/problem";
 import type { Work } from "@/utils/functions/work";
@@ -22,7 +23,7 @@ function* openWorkbook(
   bytes: Uint8Array,
   { columns }: SectionColumns,
 ): Work<{ workbook: Workbook; sheets: SheetPart[] }> {
-  const parts = openParts(bytes);
+  const parts = openParts(bytes, yield* listZip(bytes));
   const { sheets, stringsPath, stylesPath, isFrom1904 } =
     yield* readOutline(parts);
   parts.planToRead(

@@ -1,5 +1,4 @@
 import { utf8fromStringLoose } from "@exodus/bytes/utf8.js";
-import sumBy from "lodash/sumBy";
 import { FILE_VERSION } from "@/core/formats/table/appHeader";
 import type { ExportMark, WrittenFile } from "@/core/formats/types";
 import { toXmlText } from "@/core/formats/workbook/escapes";
@@ -18,8 +17,7 @@ import {
 } from "@/core/formats/zip/writeZip";
 import type { StoredRecord } from "@/core/records/types";
 import type { Cells, Column, SectionDefinition } from "@/core/sections/types";
-import { MAX_FILE_MEGABYTES, MEGABYTE } from "@/utils/constants/limits";
-import { type FieldName, Refusal } from "@/utils/functions/problem";
+import type { FieldName } from "@/utils/functions/problem";
 import type { Work } from "@/utils/functions/work";
 
 const CHARACTERS_PER_STEP = 32_768;
@@ -121,9 +119,6 @@ export function* writeWorkbook<Item extends StoredRecord>(
     fixedParts(recordSheetOf(definition)),
   ).map(([name, xml]) => ({ name, bytes: utf8fromStringLoose(xml.join("")) }));
   for (const part of [sheet, mark, strings]) entries.push(yield* part.close());
-  if (sumBy(entries, "bytes.length") > MAX_FILE_MEGABYTES * MEGABYTE) {
-    throw new Refusal({ code: "workbookTooLarge", limit: MAX_FILE_MEGABYTES });
-  }
   const content = yield* writeZip(entries);
   return { content, extension: "xlsx", mimeType: MIME_TYPE };
 }

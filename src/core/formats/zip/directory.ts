@@ -1,5 +1,6 @@
 import { utf8toStringLoose } from "@exodus/bytes/utf8.js";
 import sumBy from "lodash/sumBy";
+import type { Work } from "@/utils/functions/work";
 
 /** A file in an archive. */
 export type ZipEntry = {
@@ -61,7 +62,7 @@ const fromDosTime = (date: number, time: number): number | undefined =>
  * where their data lies, which inflating one of them in steps needs.
  * Throws where the directory points outside the archive.
  */
-export const readDirectory = (bytes: Uint8Array): ZipEntry[] => {
+export function* readDirectory(bytes: Uint8Array): Work<ZipEntry[]> {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   const u16 = (at: number) => view.getUint16(at, true);
   const u32 = (at: number) => view.getUint32(at, true);
@@ -128,16 +129,21 @@ export const readDirectory = (bytes: Uint8Array): ZipEntry[] => {
   while (end > earliest && u32(end) !== SIGNATURE.end) end--;
   expectSignature(end, "end");
   const isZip64 = end >= 20 && u32(end - 20) === SIGNATURE.zip64Locator;
-  let at = isZip64 ? u64(u64(end - 12) + 48) : u32(end + 16);
+  const first = isZip64 ? u64(u64(end - 12) + 48) : u32(end + 16);
   // The count of entries is not used, since it wraps at 65,536 without zip64.
-  const last = at + (isZip64 ? u64(u64(end - 12) + 40) : u32(end + 12));
+  const last = first + (isZip64 ? u64(u64(end - 12) + 40) : u32(end + 12));
 
   const entries: ZipEntry[] = [];
-  for (; at < last; at += 46 + u16(at + 28) + u16(at + 30) + u16(at + 32)) {
+  for (
+    let at = first;
+    at < last;
+    at += 46 + u16(at + 28) + u16(at + 30) + u16(at + 32)
+  ) {
     entries.push(readEntry(at));
+    yield 0;
   }
   if (sumBy(entries, ({ packed }) => packed.size) > bytes.length) {
     throw new Error("The entries overlap");
   }
   return entries.filter(({ name }) => name !== "" && !name.endsWith("/"));
-};
+}

@@ -25,8 +25,13 @@ const orDamaged = <Result>(read: () => Result): Result => {
 };
 
 /** An archive's files, without its folders. It may throw a `Refusal`. */
-export const listZip = (bytes: Uint8Array): ZipEntry[] =>
-  orDamaged(() => readDirectory(bytes));
+export function* listZip(bytes: Uint8Array): Work<ZipEntry[]> {
+  try {
+    return yield* readDirectory(bytes);
+  } catch (cause) {
+    throw new Refusal({ code: "zipDamaged" }, { cause });
+  }
+}
 
 /** Refuses entries by the size that they state, before they are inflated. */
 export const checkInflatedSize = (size: number): void => {

@@ -1,6 +1,8 @@
 import { Zip, ZipDeflate } from "fflate";
 import clamp from "lodash/clamp";
 import sumBy from "lodash/sumBy";
+import { MAX_FILE_MEGABYTES, MEGABYTE } from "@/utils/constants/limits";
+import { Refusal } from "@/utils/functions/problem";
 import { each, type Work } from "@/utils/functions/work";
 
 export type NewZipEntry = {
@@ -12,6 +14,8 @@ export type NewZipEntry = {
 const STEP = 8192;
 /** Below this, setting up the compressor costs more than it saves. */
 const SMALLEST_COMPRESSED = 1024;
+
+const UNIX_FILE = { os: 3, attrs: 0o100644 << 16 };
 
 /** Zip keeps local time from 1980, and fflate writes it up to 2099. */
 const toZipRange = (time: number) =>
@@ -27,7 +31,7 @@ export function* concatenate(pieces: readonly Uint8Array[]): Work<Uint8Array> {
   return whole;
 }
 
-/** An archive of the entries, in their order. */
+/** An archive of the entries, in their order. Refuses what Import would. */
 export function* writeZip(entries: readonly NewZipEntry[]): Work<Uint8Array> {
   const pieces: Uint8Array[] = [];
   const archive = new Zip((error, piece) => {
@@ -35,12 +39,16 @@ export function* writeZip(entries: readonly NewZipEntry[]): Work<Uint8Array> {
     pieces.push(piece);
   });
   const total = sumBy(entries, ({ bytes }) => bytes.length);
+  if (total > MAX_FILE_MEGABYTES * MEGABYTE)
+    throw new Refusal({ code: "exportTooLarge", limit: MAX_FILE_MEGABYTES });
   let done = 0;
 
   for (const { name, bytes, modifiedAt = Date.now() } of entries) {
     const level = bytes.length < SMALLEST_COMPRESSED ? 0 : 1;
     const file = new ZipDeflate(name, { level, mem: 3 });
     file.mtime = toZipRange(modifiedAt);
+    // Otherwise `unzip` reads the name in a DOS code page.
+    Object.assign(file, UNIX_FILE);
     archive.add(file);
     for (let from = 0; from <= bytes.length; from += STEP) {
       const piece = bytes.subarray(from, from + STEP);

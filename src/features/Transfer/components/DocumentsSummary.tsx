@@ -4,13 +4,11 @@ import { Text } from "react-native-paper";
 import { SwitchRow } from "@/common/components/SwitchRow";
 import { useBaseStyles } from "@/common/styles/useBaseStyles";
 import type { LeftOut } from "@/core/formats/documents/types";
-import type { Documents, Source } from "@/core/formats/types";
+import type { Documents } from "@/core/formats/types";
 import type { ReadingProps } from "@/features/Transfer/components/readingProps";
 import { abridge } from "@/utils/functions/text";
 
 const SHOWN_CHARACTERS = 60;
-
-type DocumentsSummaryProps = ReadingProps & { sources: readonly Source[] };
 
 const Recognised = ({ origins, leftOut, unknownFields }: Documents) => {
   const { t } = useTranslation();
@@ -43,7 +41,7 @@ export const DocumentsSummary = ({
   definition,
   reading: { documents, tabular },
   onChange,
-}: DocumentsSummaryProps) => {
+}: ReadingProps) => {
   const { t } = useTranslation();
   const canBeDocument =
     definition.fileKinds.includes("documents") &&

@@ -47,6 +47,10 @@ export const ImportPreview = <Item extends StoredRecord>({
   const { session, plan } = props;
   const { definition } = session;
   const decisions = useStore(session.store, (state) => state.decisions);
+  const isOfFiles = useStore(
+    session.store,
+    ({ reading }) => !!reading?.documents,
+  );
   const list = useRef<FlashListRef<PreviewRow<Item>>>(null);
   const [opened, setOpened] = useState<PreviewGroup>();
   const groups = useMemo(() => toGroups(plan), [plan]);
@@ -119,8 +123,12 @@ export const ImportPreview = <Item extends StoredRecord>({
     if ("problem" in item)
       return (
         <LineCard
-          name={t("import.line", { line: item.line })}
-          detail={item.text}
+          {...(isOfFiles
+            ? { name: item.text, detail: "" }
+            : {
+                name: t("import.line", { line: item.line }),
+                detail: item.text,
+              })}
         >
           <Text style={base.error}>{describeProblem(item.problem)}</Text>
         </LineCard>

@@ -35,14 +35,8 @@ export const PreviewSummary = <Item extends StoredRecord>({
 }: PreviewSummaryProps<Item>) => {
   const { t } = useTranslation();
   const base = useBaseStyles();
-  const {
-    reading,
-    sources,
-    options,
-    decisions,
-    targetCategory,
-    isKeepingMeanings,
-  } = useStore(session.store);
+  const { reading, options, decisions, targetCategory, isKeepingMeanings } =
+    useStore(session.store);
   const counts = useMemo(() => countLines(plan, decisions), [plan, decisions]);
   const readingProps = reading && {
     definition: session.definition,
@@ -94,7 +88,7 @@ export const PreviewSummary = <Item extends StoredRecord>({
             hasTargetCategory={!!targetCategory}
             onChooseColumns={onChooseColumns}
           />
-          <DocumentsSummary {...readingProps} sources={sources} />
+          <DocumentsSummary {...readingProps} />
         </>
       )}
       {plan.hasOtherMeanings && (

@@ -14,7 +14,6 @@ import { files } from "@/utils/services/files/files";
 import { Cancelled, type Pacing, runPaced } from "@/utils/services/pacing";
 
 export type ImportState<Item> = {
-  sources: readonly Source[];
   options: ReadOptions;
   /** "" keeps the file's own categories. */
   targetCategory: string;
@@ -35,7 +34,6 @@ export type ImportSession<Item extends StoredRecord> = ReturnType<
 const TYPING_PAUSE_MS = 200;
 
 const START = {
-  sources: [],
   options: {},
   targetCategory: "",
   isKeepingMeanings: false,
@@ -77,9 +75,9 @@ export const createImportSession = <Item extends StoredRecord>(
   const preview = async (read?: () => Promise<readonly Source[]>) => {
     const pacing = begin("reading");
     try {
-      const sources = read ? await read() : get().sources;
+      const sources = await read?.();
       if (pacing.signal.aborted) return;
-      if (read) previewSources = openImport(definition, sources);
+      if (sources) previewSources = openImport(definition, sources);
       const bases = await section.readBases();
       const work = previewSources(get().options, {
         records: section.useStore.getState().records,
@@ -90,8 +88,7 @@ export const createImportSession = <Item extends StoredRecord>(
         targetCategory: get().targetCategory || undefined,
       });
       const shown = await runPaced(work, pacing);
-      if (!pacing.signal.aborted)
-        set({ sources, ...shown, activity: undefined });
+      if (!pacing.signal.aborted) set({ ...shown, activity: undefined });
     } catch (error) {
       if (error instanceof Cancelled || pacing.signal.aborted) return;
       set({ ...START, problem: explainError(error, "fileNotRead") });

@@ -38,8 +38,6 @@ const en = {
     emptyWorkbook: "This workbook has no text in any visible sheet.",
     noSuchSheet:
       "That sheet is empty, hidden or missing. Sheets with data: {{text}}.",
-    workbookTooLarge:
-      "This is too much for one workbook: over {{limit}} MB unpacked, it could not be imported again. Export a text file, or one category at a time.",
     zipDamaged:
       "This file is damaged or incomplete. Save or download it again.",
     zipUnderstated:
@@ -91,8 +89,6 @@ const es: Translation<typeof en> = {
     emptyWorkbook: "Este libro no tiene texto en ninguna hoja visible.",
     noSuchSheet:
       "Esa hoja está vacía, oculta o no existe. Hojas con datos: {{text}}.",
-    workbookTooLarge:
-      "Es demasiado para un solo libro: con más de {{limit}} MB descomprimido, no se podría volver a importar. Exporta un archivo de texto o una categoría cada vez.",
     zipDamaged:
       "Este archivo está dañado o incompleto. Guárdalo o descárgalo de nuevo.",
     zipUnderstated:

@@ -7,7 +7,7 @@ const en = {
     empty: "No notes yet — tap Add or Import.",
     deleteQuestion: "Delete this note?",
     importHint:
-      "An export of notes, any number of .md and .txt files, or a zip: of a folder, or from Google Keep, Simplenote or Notion.",
+      "An export of notes, a workbook, any number of .md and .txt files, or a zip: of a folder, or from Google Keep, Simplenote or Notion.",
     new: "New note",
     edit: "Edit note",
     untitled: "Untitled",
@@ -67,7 +67,7 @@ const es: Translation<typeof en> = {
     empty: "Aún no hay notas: toca Añadir o Importar.",
     deleteQuestion: "¿Eliminar esta nota?",
     importHint:
-      "Una exportación de notas, varios archivos .md y .txt, o un zip: de una carpeta, o de Google Keep, Simplenote o Notion.",
+      "Una exportación de notas, un libro de Excel, varios archivos .md y .txt, o un zip: de una carpeta, o de Google Keep, Simplenote o Notion.",
     new: "Nueva nota",
     edit: "Editar nota",
     untitled: "Sin título",

@@ -5,6 +5,7 @@ import omit from "lodash/omit";
 import pick from "lodash/pick";
 import { listZip } from "@/core/formats/zip/readZip";
 import { cleanAndTrim, cleanText } from "@/utils/functions/text";
+import { finish } from "@/utils/functions/work";
 import { describeProblem } from "@/utils/translates/i18n";
 import cases from "../../../fixtures/cases/note-files.json";
 import { filesIn, zipOf } from "../../../fixtures/noteArchives";
@@ -167,7 +168,7 @@ describe("an export", () => {
     expect(files["Home/List.md"]).toBe(
       `---\nid: "${id}"\ncreated: ${createdAt}\nupdated: ${updatedAt}\n---\n\neggs\nmilk\ntea`,
     );
-    const [{ modifiedAt }] = listZip(content);
+    const [{ modifiedAt }] = finish(listZip(content));
     expect(Math.abs(modifiedAt - Date.parse(updatedAt))).toBeLessThan(2000);
   });
 

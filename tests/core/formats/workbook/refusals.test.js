@@ -102,7 +102,7 @@ test("an export that could not be imported again is not written", () => {
   ]);
   expect(() =>
     exportOf(notes, recordsOf(notes, rows), { kind: "workbook" }),
-  ).toThrow("workbookTooLarge");
+  ).toThrow("exportTooLarge");
 });
 
 describe("whatever the damage", () => {
