@@ -88,7 +88,7 @@ test("a long list scrolls by touch and draws only the rows near the screen", asy
   const keyAt = (index) => `word${String(index).padStart(4, "0")}`;
   await app.importText(
     table(
-      ...Array.from({ length: 5000 }, (_, index) => [keyAt(index), "meaning"]),
+      ...Array.from({ length: 5000 }, (_, index) => [keyAt(index), "a thing"]),
     ),
   );
   await expect(app.row(keyAt(0))).toBeInViewport();

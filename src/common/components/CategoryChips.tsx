@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { memo, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconAction } from "@/common/components/ActionButton";
@@ -19,12 +19,12 @@ type CategoryChipsProps = {
 const MANY = 8;
 
 /** Categories with their counts. Among many, a field narrows them. */
-export const CategoryChips = ({
+export const CategoryChips = memo(function CategoryChips({
   categories,
   chosen,
   onChoose,
   hasAll,
-}: CategoryChipsProps) => {
+}: CategoryChipsProps) {
   const { t } = useTranslation();
   const base = useBaseStyles();
   const [typed, setTyped] = useState<string>();
@@ -71,4 +71,4 @@ export const CategoryChips = ({
       </View>
     </View>
   );
-};
+});

@@ -20,6 +20,8 @@ type LongListProps<Row> = Omit<FlashListProps<Row>, "data"> & {
 
 const ROWS_AT_ONCE = 1000;
 const ROWS_PER_STEP = 10_000;
+/** As on phones. In a browser it would be twice that, all drawn on each keystroke. */
+const DRAW_DISTANCE = 250;
 /** FlashList would otherwise follow an old row when the data changes. */
 const KEEP_NO_POSITION = { disabled: true };
 
@@ -79,6 +81,7 @@ export const LongList = <Row,>({
       onLoad={() => setIsLoaded(true)}
       CellRendererComponent={RowCell}
       data={rows}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={KEEP_NO_POSITION}
       keyboardShouldPersistTaps="handled"
       {...props}

@@ -31,6 +31,9 @@ export const RecordCard = ({
   const { t } = useTranslation();
   const base = useBaseStyles();
   const { colors } = useAppearance();
+  const detailText = (
+    <MatchText text={detail || " "} needle={needle} style={base.muted} />
+  );
   return (
     <TouchableRipple
       borderless
@@ -47,14 +50,14 @@ export const RecordCard = ({
       <View style={base.row}>
         <View style={base.fill}>
           <MatchText text={title} needle={needle} style={base.heading} />
-          <View style={base.wrap}>
-            <MatchText
-              text={detail || " "}
-              needle={needle}
-              style={[base.muted, base.cardDetail]}
-            />
-            {aside ? <Text style={base.muted}>{aside}</Text> : null}
-          </View>
+          {aside ? (
+            <View style={base.wrap}>
+              <View style={base.cardDetail}>{detailText}</View>
+              <Text style={base.muted}>{aside}</Text>
+            </View>
+          ) : (
+            detailText
+          )}
         </View>
         {isChecked !== undefined && (
           <Icon
