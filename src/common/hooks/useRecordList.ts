@@ -3,21 +3,13 @@ import { useQuery } from "@/common/hooks/useQuery";
 import { useSearchIndex } from "@/common/hooks/useSearchIndex";
 import type { Section } from "@/common/services/section/createSection";
 import {
-  type Categorised,
+  categoriesOf,
   type CategoryMark,
-  countCategories,
   followCategory,
 } from "@/core/records/categories";
 import { newestFirst } from "@/core/records/newestFirst";
 import type { StoredRecord } from "@/core/records/types";
 import { search, toNeedle } from "@/core/search/search";
-
-export const categoriesOf = (records: readonly StoredRecord[]) =>
-  countCategories(
-    records[0] && "category" in records[0]
-      ? (records as readonly (StoredRecord & Categorised)[])
-      : [],
-  );
 
 /** The chosen chip, which follows its category through a rename. */
 const useChosenCategory = (records: readonly StoredRecord[]) => {

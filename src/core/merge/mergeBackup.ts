@@ -1,7 +1,6 @@
 import { combine, joinEqualKeys } from "@/core/merge/combine";
 import { pairOff } from "@/core/merge/pairing";
-import { createCategorySpeller } from "@/core/records/categories";
-import { categoriesOf } from "@/core/records/categoriesOf";
+import { categoriesOf, createCategorySpeller } from "@/core/records/categories";
 import { createIdSource } from "@/core/records/identity";
 import type { Revision, StoredRecord } from "@/core/records/types";
 import { joinCells } from "@/core/sections/cells";

@@ -16,8 +16,7 @@ import type {
   PlanRow,
   RowKind,
 } from "@/core/merge/types";
-import { createCategorySpeller } from "@/core/records/categories";
-import { categoriesOf } from "@/core/records/categoriesOf";
+import { categoriesOf, createCategorySpeller } from "@/core/records/categories";
 import type { StoredRecord } from "@/core/records/types";
 import type { SectionDefinition } from "@/core/sections/types";
 import { DEFAULT_CATEGORY } from "@/utils/constants/limits";

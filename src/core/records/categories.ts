@@ -1,3 +1,4 @@
+import type { StoredRecord } from "@/core/records/types";
 import { compareNames } from "@/utils/functions/collation";
 
 export type CategoryCount = { name: string; count: number };
@@ -26,6 +27,14 @@ export const countCategories = (
   countsByList.set(records, counts);
   return counts;
 };
+
+/** None for a section that has no categories. */
+export const categoriesOf = (
+  records: readonly StoredRecord[],
+): CategoryCount[] =>
+  records[0] && "category" in records[0]
+    ? countCategories(records as readonly (StoredRecord & Categorised)[])
+    : [];
 
 /**
  * Returns a function that spells a category as it was first seen, so that

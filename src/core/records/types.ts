@@ -45,5 +45,3 @@ export type Change<Item> = Required<Revision<Item>> & {
   /** The records that `updated` took the place of. */
   replaced: readonly Item[];
 };
-
-export type UndoRecord<Item> = Change<Item>;

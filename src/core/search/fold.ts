@@ -1,3 +1,5 @@
+import { normalise } from "@/utils/functions/text";
+
 /** Stored text never holds this, so a query cannot reach across two fields. */
 export const FIELD_END = "\0";
 
@@ -61,7 +63,7 @@ const plainForm = (found: string): string =>
  */
 export const fold = (text: string): string =>
   BEYOND_ASCII.test(text)
-    ? text.normalize("NFKD").toLowerCase().replace(TO_REPLACE, plainForm)
+    ? normalise(text, "NFKD").toLowerCase().replace(TO_REPLACE, plainForm)
     : text.toLowerCase();
 
 /** Folds many single fields for the price of one native call. */

@@ -1,8 +1,8 @@
 import type { Work } from "@/utils/functions/work";
 import { nextTask } from "@/utils/services/nextTask";
 
-/** How long work may hold the thread before the screen gets its turn. */
-const SLICE_MS = 16;
+/** How long work holds the thread: with its last step, less than a frame. */
+const SLICE_MS = 12;
 /** Drawing a progress bar after every slice would slow the work down. */
 const REPORT_MS = 100;
 

@@ -1,23 +1,7 @@
 import { readBackup, writeBackup } from "@/core/formats/backup/backupFile";
 import { finish } from "@/utils/functions/work";
-import { DEFINITIONS, recordsOf, tick } from "../../fixtures/transfer";
+import { backup } from "../../fixtures/smallBackup";
 
-const { dictionary, memories, notes, todos } = DEFINITIONS;
-
-const backup = {
-  dictionary: recordsOf(dictionary, [
-    ["apple", 'a "red"\nfruit #food', "Food"],
-    ["猫", "", "General"],
-  ]),
-  memories: recordsOf(memories, [["0099-07-14", "long ago"]]),
-  todos: recordsOf(todos, [["2027-03-01 09:00", "Call", "10", "done"]]),
-  notes: recordsOf(notes, [["Home", "", "  indented\n"]]).map((note) => ({
-    ...note,
-    refiledAt: tick(),
-    textEditedAt: tick(),
-  })),
-  exportedAt: tick(),
-};
 const json = finish(writeBackup(backup));
 
 const spoilt = (spoil) => {

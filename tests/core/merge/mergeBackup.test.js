@@ -1,6 +1,7 @@
 import { planMerge } from "@/core/merge/mergeBackup";
 import { finish } from "@/utils/functions/work";
 import { createDevice } from "../../fixtures/device";
+import { backup } from "../../fixtures/smallBackup";
 import {
   apply,
   cellsOf,
@@ -9,21 +10,7 @@ import {
   tick,
 } from "../../fixtures/transfer";
 
-const { dictionary, memories, notes, todos } = DEFINITIONS;
-
-const backup = {
-  dictionary: recordsOf(dictionary, [
-    ["apple", 'a "red"\nfruit #food', "Food"],
-    ["猫", "", "General"],
-  ]),
-  memories: recordsOf(memories, [["0099-07-14", "long ago"]]),
-  todos: recordsOf(todos, [["2027-03-01 09:00", "Call", "10", "done"]]),
-  notes: recordsOf(notes, [["Home", "", "  indented\n"]]).map((note) => ({
-    ...note,
-    refiledAt: tick(),
-  })),
-  exportedAt: tick(),
-};
+const { dictionary, memories } = DEFINITIONS;
 
 describe("merging", () => {
   const merge = (format, mine, theirs) =>

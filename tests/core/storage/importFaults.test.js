@@ -1,5 +1,5 @@
 import { dictionary, saveEntry } from "@/features/Dictionary/services/store";
-import { createExport } from "@/features/Transfer/services/exportRecords";
+import { createExport } from "@/features/Transfer/services/createExport";
 import { keyValueStore } from "@/utils/services/storage/keyValueStore";
 import { createDevice } from "../../fixtures/device";
 import { disk } from "../../standIns/asyncStorage";

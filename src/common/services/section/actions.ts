@@ -109,7 +109,7 @@ export const deleteWithUndo: typeof deleteRecord = async (
   id,
   name,
 ) => {
-  const undoRecord = await deleteRecord(section, id, name);
-  if (undoRecord) offerUndo(section, undoRecord, t("list.deleted"));
-  return undoRecord;
+  const change = await deleteRecord(section, id, name);
+  if (change) offerUndo(section, change, t("list.deleted"));
+  return change;
 };

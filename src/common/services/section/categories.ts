@@ -22,7 +22,7 @@ export const moveToCategory = async <Item extends StoredRecord & Categorised>(
   target: string,
 ): Promise<boolean> => {
   let category = target;
-  const undoRecord = await reportFailure(
+  const change = await reportFailure(
     section.change((records, stamp) => {
       const staying = records.filter((record) => !isChosen(record));
       category = spellCategory(staying, target);
@@ -33,9 +33,9 @@ export const moveToCategory = async <Item extends StoredRecord & Categorised>(
       };
     }),
   );
-  if (!undoRecord) return false;
-  const count = undoRecord.replaced.length;
-  offerUndo(section, undoRecord, t("categories.moved", { count, category }));
+  if (!change) return false;
+  const count = change.replaced.length;
+  offerUndo(section, change, t("categories.moved", { count, category }));
   return true;
 };
 

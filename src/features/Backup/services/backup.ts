@@ -2,7 +2,7 @@ import { changeSettings, type Settings } from "@/common/services/settings";
 import { type Backup, writeBackup } from "@/core/formats/backup/backupFile";
 import { gatherBackup } from "@/features/Backup/services/sections";
 import { useSetAside } from "@/features/Backup/services/setAside";
-import { sendExport } from "@/features/Transfer/services/exportRecords";
+import { sendExport } from "@/features/Transfer/services/sendExport";
 import { datedFileName } from "@/utils/functions/fileNames";
 import type { SectionName } from "@/utils/functions/problem";
 import { ask, reportFailure, showToast } from "@/utils/services/feedback";

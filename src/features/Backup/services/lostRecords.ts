@@ -14,7 +14,7 @@ import {
   useSafetyCopies,
 } from "@/features/Backup/services/safetyCopy";
 import { gatherBackup } from "@/features/Backup/services/sections";
-import { sendExport } from "@/features/Transfer/services/exportRecords";
+import { sendExport } from "@/features/Transfer/services/sendExport";
 import { localDayAndTime } from "@/utils/functions/dates";
 import { datedFileName } from "@/utils/functions/fileNames";
 import { each, type Work } from "@/utils/functions/work";

@@ -1,6 +1,6 @@
 import { create } from "zustand";
 import { database } from "@/common/services/database";
-import { sendExport } from "@/features/Transfer/services/exportRecords";
+import { sendExport } from "@/features/Transfer/services/sendExport";
 import { datedFileName } from "@/utils/functions/fileNames";
 import { surestDestination } from "@/utils/services/files/handOver";
 import { logAs } from "@/utils/services/logger";

@@ -1,5 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useMemo, useState } from "react";
+import { useOverlays } from "@/common/components/Overlay";
 import { absorbSecondTap } from "@/context/TapGuard";
 import type { DictEntry } from "@/core/sections/entry";
 import { captureBack } from "@/utils/services/browser/page";
@@ -26,7 +27,8 @@ export const useSelection = (records: readonly DictEntry[]) => {
     absorbSecondTap();
     setIds(undefined);
   }, []);
-  const isOn = !!ids;
+  // Back closes a sheet or dialog first.
+  const isOn = useOverlays((overlays) => !!ids && overlays.ids.length === 0);
   useFocusEffect(
     useCallback(() => (isOn ? captureBack(end) : undefined), [isOn, end]),
   );

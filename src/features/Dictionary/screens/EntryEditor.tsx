@@ -21,10 +21,8 @@ import {
   saveEntry,
   storedEntries,
 } from "@/features/Dictionary/services/store";
-import {
-  createExport,
-  sendExport,
-} from "@/features/Transfer/services/exportRecords";
+import { createExport } from "@/features/Transfer/services/createExport";
+import { sendExport } from "@/features/Transfer/services/sendExport";
 import type { ScreenProps } from "@/utils/constants/routes";
 import { abridge, cleanAndTrim, firstLine } from "@/utils/functions/text";
 import { showToast } from "@/utils/services/feedback";

@@ -4,7 +4,7 @@ import { spellCategory } from "@/core/records/categories";
 import type { Note } from "@/core/sections/note";
 import { notesDefinition } from "@/core/sections/notesDefinition";
 import { createExport } from "@/features/Transfer/services/createExport";
-import { sendExport } from "@/features/Transfer/services/exportRecords";
+import { sendExport } from "@/features/Transfer/services/sendExport";
 import { DEFAULT_CATEGORY } from "@/utils/constants/limits";
 import { cleanAndTrim, cleanText } from "@/utils/functions/text";
 

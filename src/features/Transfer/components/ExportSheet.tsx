@@ -15,8 +15,8 @@ import { useExportKind } from "@/features/Transfer/hooks/useExportKind";
 import {
   createExport,
   type Selection,
-  sendExport,
-} from "@/features/Transfer/services/exportRecords";
+} from "@/features/Transfer/services/createExport";
+import { sendExport } from "@/features/Transfer/services/sendExport";
 import { createProgressMeter } from "@/utils/functions/work";
 import { files } from "@/utils/services/files/files";
 import type { Destination } from "@/utils/services/files/handOver";

@@ -3,11 +3,6 @@ import { type Destination, handOver } from "@/utils/services/files/handOver";
 import type { OutgoingFile } from "@/utils/services/files/types";
 import { t } from "@/utils/translates/i18n";
 
-export {
-  createExport,
-  type Selection,
-} from "@/features/Transfer/services/createExport";
-
 /** Hands an export to the user. Resolves to false on cancel or failure. */
 export const sendExport = async (
   pending: OutgoingFile | Promise<OutgoingFile>,
