@@ -7,9 +7,11 @@ import { logAs } from "@/utils/services/logger";
 export const useExportKind = ({ name, fileKinds }: SectionColumns) => {
   const exportKinds = useSettings((settings) => settings.exportKinds);
   // Held here too: when storage is full, an export matters most.
-  const [kind, setKind] = useState(
-    fileKinds.find((offered) => offered === exportKinds[name]) ?? "text",
-  );
+  const [picked, setKind] = useState<FileKindName>();
+  const kind =
+    picked ??
+    fileKinds.find((offered) => offered === exportKinds[name]) ??
+    "text";
   const choose = (chosen: FileKindName) => {
     setKind(chosen);
     changeSettings({ exportKinds: { ...exportKinds, [name]: chosen } }).catch(
