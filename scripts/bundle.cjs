@@ -30,6 +30,7 @@ const bundle = () => {
       banner: { js: "#!/usr/bin/env node" },
       platform: "node",
       bundle: true,
+      minify: true,
       metafile: true,
       write: false,
     });

@@ -54,7 +54,11 @@ export function* toFileLines<Item extends StoredRecord>(
   const column = definition.entryColumns?.key;
   const spellings =
     column === undefined ? undefined : yield* findSpellings(comparison, column);
-  const printLine = createLinePrinter(definition.columns);
+  // Until it has a base to compare with, a word list is paired by its keys alone.
+  const printLine =
+    column !== undefined && !comparison.bases?.length
+      ? () => ""
+      : createLinePrinter(definition.columns);
   const lines = yield* mapEach(
     file.lines,
     ({ line, cells: read, document }, index): FileLine<Item> => {

@@ -66,6 +66,7 @@ export function* baseOfImport<Item extends StoredRecord>(
   const { columns, categoryColumn, zoned, toCells } = definition;
   const { file } = plan;
   const detailOf = createDetailer(definition);
+  const printLine = createLinePrinter(columns);
   const presets = columns.map(({ preset = "" }) => preset);
 
   const guardsOf = ({ base, cells, prints }: FileLine<Item>, said: Cells) => {
@@ -87,7 +88,7 @@ export function* baseOfImport<Item extends StoredRecord>(
     const { base } = line;
     const said = withoutGuards(line);
     const stored = record ? toCells(record) : said;
-    let { prints } = line;
+    let prints = line.prints || printLine(line.cells);
     let standing: string = record ? STANDING.same : STANDING.deleted;
     for (let at = 0; at < said.length; at++) {
       const isSame = (said[at] || presets[at]) === stored[at];

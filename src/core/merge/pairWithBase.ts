@@ -23,20 +23,20 @@ function* withoutCopies<Item extends StoredRecord>(
   all: readonly FileLine<Item>[],
   fresh: readonly FileLine<Item>[],
 ): Work<readonly FileLine<Item>[]> {
-  const seen = new Set<string>();
-  yield* each(all, ({ base, prints }) => base && seen.add(prints));
+  const unseen = new Set<string>();
+  yield* each(fresh, ({ prints }) => unseen.add(prints));
+  yield* each(all, ({ base, prints }) => base && unseen.delete(prints));
   const stored = new Set<string>();
   // A key that is stored may still be what another was renamed to.
   yield* each(definition.entryColumns ? [] : records, (record) =>
     stored.add(joinCells(definition.toCells(record), givenColumns)),
   );
-  return yield* filterEach(fresh, ({ prints, cells }) => {
-    const isCopy =
-      seen.has(prints) ||
-      (stored.size > 0 && stored.has(joinCells(cells, givenColumns)));
-    seen.add(prints);
-    return !isCopy;
-  });
+  return yield* filterEach(
+    fresh,
+    ({ prints, cells }) =>
+      unseen.delete(prints) &&
+      !(stored.size > 0 && stored.has(joinCells(cells, givenColumns))),
+  );
 }
 
 /** Gives each line the base line that it was, and returns those that are gone. */
@@ -92,22 +92,26 @@ export function* pairWithBase<Item extends StoredRecord>(
   if (fresh.length === 0 || vanished.length === 0) return vanished;
 
   // Exports that were pasted together hold a record more than once.
-  const claimed = new Set<string | undefined>();
-  yield* each(lines, ({ base, document }) =>
-    claimed.add(base?.id ?? document?.id),
-  );
-  vanished = yield* filterEach(
-    vanished,
-    ({ id }) => !claimed.has(id) && !!claimed.add(id),
-  );
-  const unknown = fresh.filter(({ document }) => !document?.id);
-  fresh = yield* withoutCopies(comparison, lines, unknown);
+  if (file.exports.length > 1 || lines[0]?.document) {
+    const claimed = new Set<string | undefined>();
+    yield* each(lines, ({ base, document }) =>
+      claimed.add(base?.id ?? document?.id),
+    );
+    vanished = yield* filterEach(
+      vanished,
+      ({ id }) => !claimed.has(id) && !!claimed.add(id),
+    );
+    fresh = fresh.filter(({ document }) => !document?.id);
+  }
 
   isLikely = true;
   for (const column of [...telling].reverse()) {
     if (Math.min(fresh.length, vanished.length) > BULK_EDIT)
       yield* pairByColumns([column], true);
   }
+  if (fresh.length === 0 || vanished.length === 0) return vanished;
+  const unknown = fresh;
+  fresh = yield* withoutCopies(comparison, lines, unknown);
   const profileOf = ({ prints }: Printed, cells: Cells | undefined) => ({
     texts: telling.map((at) => cells?.[at] ?? ""),
     prints: telling.map((at) => fingerprintAt(prints, at)),

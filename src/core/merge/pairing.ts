@@ -36,7 +36,7 @@ export function* pairOff<Left, Right>(
 ): Work<[readonly Left[], readonly Right[]]> {
   const { length } = right.items;
   if (left.items.length === 0 || length === 0) return [left.items, right.items];
-  // The first free index of each key, and from each index the next with that key.
+  // The first index of each key, and from each index the next with that key.
   const firsts = new Map<string, number>();
   const next = new Int32Array(length);
   yield* each(right.items, (_, step) => {
@@ -47,18 +47,28 @@ export function* pairOff<Left, Right>(
   });
   firsts.delete("");
 
-  const rivals = isOnlyUnique ? yield* findShared(left) : undefined;
+  const found = new Int32Array(left.items.length);
+  const claims = new Int32Array(length);
+  yield* each(left.items, (item, at) => {
+    const first = (found[at] = firsts.get(left.keyOf(item)) ?? NONE);
+    if (first !== NONE) (claims[first] as number)++;
+  });
+
   const unpaired: Left[] = [];
   const isTaken = new Uint8Array(length);
-  yield* each(left.items, (item) => {
-    const key = left.keyOf(item);
-    const index = firsts.get(key) ?? NONE;
-    const following = next[index] ?? NONE;
-    const isUnclear = rivals && (following !== NONE || rivals.has(key));
-    if (index === NONE || isTaken[index] || isUnclear)
-      return void unpaired.push(item);
-    if (following !== NONE) firsts.set(key, following);
-    isTaken[index] = 1;
+  const lastTaken = new Int32Array(length);
+  yield* each(left.items, (item, at) => {
+    const first = found[at] as number;
+    const isUnclear =
+      first === NONE ||
+      (isOnlyUnique && (next[first] !== NONE || claims[first] !== 1));
+    const index = isUnclear
+      ? NONE
+      : isTaken[first]
+        ? (next[lastTaken[first] as number] as number)
+        : first;
+    if (index === NONE) return void unpaired.push(item);
+    isTaken[(lastTaken[first] = index)] = 1;
     onPair(item, right.items[index] as Right);
   });
   return [unpaired, right.items.filter((_, index) => !isTaken[index])];

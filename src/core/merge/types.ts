@@ -30,6 +30,7 @@ export type FileLine<Item> = {
   /** Its place among all lines, since those of several sheets share numbers. */
   index: number;
   cells: Cells;
+  /** Empty where planning has no use for them. */
   prints: string;
   document: DocumentFacts | undefined;
   base: BaseLine | undefined;
@@ -39,10 +40,9 @@ export type FileLine<Item> = {
 };
 
 /** What each step of planning works on. */
-export type Comparison<Item extends StoredRecord> = PlanOptions & {
+export type Comparison<Item extends StoredRecord> = PlanContext<Item> & {
   definition: SectionDefinition<Item>;
   file: CheckedFile;
-  records: readonly Item[];
   byId: ReadonlyMap<string, Item>;
   /** Empty where the section has no unique keys. */
   byKey: ReadonlyMap<string, Item>;

@@ -15,8 +15,10 @@ export const differingColumns = (a: Cells, b: Cells): number[] => {
   return columns;
 };
 
-export const areEqual = (a: Cells, b: Cells): boolean =>
-  a === b || differingColumns(a, b).length === 0;
+export const areEqual = (a: Cells, b: Cells): boolean => {
+  for (let at = 0; at < a.length; at++) if (a[at] !== b[at]) return false;
+  return true;
+};
 
 export const withCell = (cells: Cells, column: number, text: string): Cells =>
   cells[column] === text

@@ -30,6 +30,8 @@ export type Transaction = {
   read: <Item>(storedList: StoredList<Item>) => Promise<Snapshot<Item>>;
   /** Stores all of the lists or, if it rejects, none. */
   write: (writes: readonly Write[], pacing?: Pacing) => Promise<void>;
+  /** Does the slow part of a `write` that is likely to follow, and stores nothing. */
+  rehearse: (writes: readonly Write[], pacing?: Pacing) => Promise<void>;
   listKeys: () => Promise<readonly string[]>;
   findSetAside: () => Promise<SetAsideText[]>;
   /** Deletes set-aside text, and the parts that no head lists. */
@@ -98,20 +100,39 @@ export const createDatabase = (deviceStore: KeyValueStore) => {
     return snapshot;
   };
 
-  const write: Transaction["write"] = async (writes, pacing) => {
-    const plans: {
-      key: string;
-      before: string | null;
-      plan: WritePlan<unknown>;
-    }[] = [];
-    for (const { storedList, records, isForced } of writes) {
-      const current = await read(storedList);
+  const planned = new WeakMap<
+    readonly unknown[],
+    { current: Snapshot<unknown>; plan: WritePlan<unknown> }
+  >();
+
+  const planWrites = async (writes: readonly Write[], pacing?: Pacing) => {
+    const plans = [];
+    for (const { storedList: list, records, isForced } of writes) {
+      const current = await read(list);
       const isUnsafe = current.health === "unreadable" || wouldLoseUnreadKeys();
       if (isUnsafe && !isForced) throw new Refusal({ code: "storageUnread" });
-      const work = planWrite(storedList.key, current, records, nextStamp());
-      const plan = await runPaced(work, pacing);
-      plans.push({ key: storedList.key, before: current.head, plan });
+      const known = planned.get(records);
+      const plan =
+        known?.current === current
+          ? known.plan
+          : await runPaced(
+              planWrite(list.key, current, records, nextStamp()),
+              pacing,
+            );
+      plans.push({ key: list.key, before: current.head, current, plan });
     }
+    return plans;
+  };
+
+  const rehearse: Transaction["write"] = async (writes, pacing) => {
+    for (const { current, plan } of await planWrites(writes, pacing)) {
+      planned.set(plan.snapshot.records, { current, plan });
+    }
+  };
+
+  const write: Transaction["write"] = async (writes, pacing) => {
+    const plans = await planWrites(writes, pacing);
+    writes.forEach(({ records }) => planned.delete(records));
     try {
       // Left in place, an old journal would undo this change at the next launch.
       if (journal !== undefined) {
@@ -162,6 +183,7 @@ export const createDatabase = (deviceStore: KeyValueStore) => {
       return job({
         read,
         write,
+        rehearse,
         listKeys: store.keys,
         findSetAside: () => findSetAside(store),
         removeLeftovers,

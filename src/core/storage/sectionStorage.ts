@@ -41,6 +41,13 @@ export type PreparedUndo = {
   writes: Write[];
 };
 
+export type PreparedImport<Item> = {
+  plan: ImportPlan<Item>;
+  change: Change<Item>;
+  writes: Write[];
+  base: Base;
+};
+
 /** What each kind of change to a section reads and writes. */
 export const createSectionStorage = <Item extends StoredRecord>(
   definition: SectionDefinition<Item>,
@@ -108,38 +115,47 @@ export const createSectionStorage = <Item extends StoredRecord>(
       return { ...change, stamp };
     },
 
-    /** Writes the records, the way back and the file's base, or none of them. */
-    importPlan: async (
-      { read, write }: Transaction,
+    /** Works out all that an import writes. It stores nothing. */
+    prepareImport: async (
+      { rehearse }: Transaction,
       plan: ImportPlan<Item>,
       decisions: Decisions,
       pacing?: Pacing,
-    ): Promise<Change<Item>> => {
-      // What the user confirmed is no longer what would happen.
-      if ((await read(storedList)).records !== plan.basis)
-        throw new Refusal({ code: "changedMeanwhile" });
+    ): Promise<PreparedImport<Item>> => {
       const stamp = nextStamp();
       const { records, noteBase, ...revised } = await runPaced(
         confirmImport(definition, plan, decisions, stamp),
         pacing,
       );
       const change = { ...revised, stamp };
-      const isChange = sizeOfRevision(change) > 0;
-      const base = await runPaced(noteBase(), pacing);
-      const writes = await bases.noteImport(
-        read,
-        base,
-        plan.outdatedBases,
-        isChange,
-      );
-      if (isChange)
+      const writes: Write[] = [{ storedList, records }];
+      if (sizeOfRevision(change) > 0)
         writes.push(
           remember(
             "import",
             await runPaced(toUndoLines(definition, change), pacing),
           ),
         );
-      await write([{ storedList, records }, ...writes], pacing);
+      await rehearse(writes, pacing);
+      return { plan, change, writes, base: await runPaced(noteBase(), pacing) };
+    },
+
+    /** Writes the records, the way back and the file's base, or none of them. */
+    saveImport: async (
+      { read, write }: Transaction,
+      { plan, change, writes, base }: PreparedImport<Item>,
+      pacing?: Pacing,
+    ): Promise<Change<Item>> => {
+      // What the user confirmed is no longer what would happen.
+      if ((await read(storedList)).records !== plan.basis)
+        throw new Refusal({ code: "changedMeanwhile" });
+      const baseWrites = await bases.noteImport(
+        read,
+        base,
+        plan.outdatedBases,
+        sizeOfRevision(change) > 0,
+      );
+      await write([...writes, ...baseWrites], pacing);
       return change;
     },
 

@@ -1,4 +1,5 @@
 import { createStore } from "zustand";
+import debounce from "lodash/debounce";
 import type { Section } from "@/common/services/section/createSection";
 import type { Reading, ReadOptions, Source } from "@/core/formats/types";
 import { openImport } from "@/core/importing";
@@ -6,7 +7,7 @@ import { type Decisions, keyOfRow, type Verdict } from "@/core/merge/decide";
 import type { ImportPlan, PlanRow } from "@/core/merge/types";
 import { nextStamp } from "@/core/records/identity";
 import type { StoredRecord } from "@/core/records/types";
-import { saveImport } from "@/features/Transfer/services/importRecords";
+import { createImportSaver } from "@/features/Transfer/services/importRecords";
 import { readPicked } from "@/features/Transfer/services/readPicked";
 import { createProgressMeter } from "@/utils/functions/work";
 import { explainError } from "@/utils/services/feedback";
@@ -31,6 +32,8 @@ export type ImportSession<Item extends StoredRecord> = ReturnType<
   typeof createImportSession<Item>
 >;
 
+/** The preview is drawn before anything is prepared behind it. */
+const DRAWING_MS = 100;
 const TYPING_PAUSE_MS = 200;
 
 const START = {
@@ -58,6 +61,16 @@ export const createImportSession = <Item extends StoredRecord>(
   const { getState: get, setState: set } = store;
   let running = new AbortController();
   let previewSources = openImport(definition, []);
+
+  const saver = createImportSaver(section);
+  const getReadySoon = debounce(() => {
+    const { plan, decisions, activity } = get();
+    if (plan && !activity) saver.getReady(plan, decisions);
+  }, DRAWING_MS);
+  store.subscribe(({ activity }) => {
+    if (activity !== "saving") saver.cancel();
+    getReadySoon();
+  });
 
   /** Starts new work in place of any that is still under way. */
   const begin = (activity: ImportState<Item>["activity"]) => {
@@ -167,16 +180,15 @@ export const createImportSession = <Item extends StoredRecord>(
     confirm: async (): Promise<boolean> => {
       const { plan, decisions, activity } = get();
       if (!plan || activity) return false;
-      const isSaved = await saveImport(
-        section,
-        plan,
-        decisions,
-        begin("saving"),
-      );
+      const isSaved = await saver.save(plan, decisions, begin("saving"));
       if (!isSaved) set({ activity: undefined });
       return isSaved;
     },
 
-    cancel: () => running.abort(),
+    cancel: () => {
+      running.abort();
+      getReadySoon.cancel();
+      saver.cancel();
+    },
   };
 };
