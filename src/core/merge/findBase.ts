@@ -1,19 +1,13 @@
 import type { CheckedFile } from "@/core/formats/types";
-import {
-  type Base,
-  type BaseLine,
-  documentMarkOf,
-  unpackLine,
-} from "@/core/merge/base";
+import { type Base, documentMarkOf } from "@/core/merge/base";
 import { fingerprintAt, fingerprintsAt } from "@/core/merge/fingerprint";
+import { type OpenBase, openBase, type OpenLine } from "@/core/merge/openBase";
 import type { Comparison, FileLine } from "@/core/merge/types";
 import type { StoredRecord } from "@/core/records/types";
-import { each, filterEach, mapEach, type Work } from "@/utils/functions/work";
+import { each, type Work } from "@/utils/functions/work";
 
-type OpenBase = Omit<Base, "lines"> & { lines: readonly BaseLine[] };
-
-export type FoundBase = {
-  lines: readonly BaseLine[];
+export type FoundBase<Item> = {
+  lines: readonly OpenLine<Item>[];
   skipped: number;
   /** Whether the file is the one that was seen, and not some lines out of it. */
   isSameFile: boolean;
@@ -25,30 +19,21 @@ export const marksOf = ({ exports }: CheckedFile): string[] => [
   ...new Set(exports.flatMap(({ exportedAt }) => exportedAt ?? [])),
 ];
 
-/** Nothing once more than half of its records are gone: that user starts afresh. */
-function* open(
-  base: Base,
-  byId: ReadonlyMap<string, unknown>,
-): Work<OpenBase | undefined> {
-  const lines = yield* mapEach(base.lines, unpackLine);
-  const alive = yield* filterEach(lines, ({ id }) => byId.has(id));
-  return alive.length * 2 >= lines.length ? { ...base, lines } : undefined;
-}
-
 /**
  * The newest base that holds more than half of the lines. An export made since
  * the file was last seen may hold them too, so one that holds more is preferred.
  */
 function* findByLines<Item extends StoredRecord>(
-  { definition, givenColumns, byId }: Comparison<Item>,
+  { definition, givenColumns, records }: Comparison<Item>,
   lines: readonly FileLine<Item>[],
   bases: readonly Base[],
-): Work<OpenBase | undefined> {
+): Work<OpenBase<Item> | undefined> {
   const columns = givenColumns.filter((at) => at !== definition.categoryColumn);
-  let best: OpenBase | undefined;
+  let best: OpenBase<Item> | undefined;
   let most = lines.length / 2;
   for (const packed of bases) {
-    const base = packed.lines.length > most && (yield* open(packed, byId));
+    const base =
+      packed.lines.length > most && (yield* openBase(packed, records));
     if (!base) continue;
     const held = new Map<string, string>();
     yield* each(base.lines, ({ prints, documentMark }) => {
@@ -75,27 +60,27 @@ function* findByLines<Item extends StoredRecord>(
 
 /** Each document's own line, since one can come back without its archive. */
 function* findByDocument<Item extends StoredRecord>(
-  { givenColumns, byId }: Comparison<Item>,
+  { givenColumns, records }: Comparison<Item>,
   lines: readonly FileLine<Item>[],
   bases: readonly Base[],
-): Work<BaseLine[]> {
+): Work<OpenLine<Item>[]> {
   const wanted = new Map<string, string>();
   yield* each(
     lines,
     ({ document, prints }) =>
       document?.id && wanted.set(documentMarkOf(document), prints),
   );
-  const found = new Map<string, BaseLine>();
-  const newestById = new Map<string, BaseLine>();
+  const found = new Map<string, OpenLine<Item>>();
+  const newestById = new Map<string, OpenLine<Item>>();
   for (const packed of bases) {
-    const base = wanted.size > 0 && (yield* open(packed, byId));
+    const base = wanted.size > 0 && (yield* openBase(packed, records));
     if (!base) continue;
     yield* each(base.lines, (line) => {
       if (line.documentMark && !newestById.has(line.id))
         newestById.set(line.id, line);
       const prints = wanted.get(line.documentMark);
       if (prints === undefined) return;
-      const agreement = (one: BaseLine) =>
+      const agreement = (one: OpenLine<Item>) =>
         givenColumns.filter(
           (at) => fingerprintAt(one.prints, at) === fingerprintAt(prints, at),
         ).length;
@@ -108,15 +93,11 @@ function* findByDocument<Item extends StoredRecord>(
   // An editor or another device may have renewed the date since.
   yield* each(lines, ({ document }) => {
     const { id = "", updatedAt = "" } = document ?? {};
-    const [line, record, documentMark] = [
-      newestById.get(id),
-      byId.get(id),
-      documentMarkOf(document),
-    ];
+    const line = newestById.get(id);
+    const documentMark = documentMarkOf(document);
     if (
-      line &&
-      record &&
-      updatedAt > record.updatedAt &&
+      line?.record &&
+      updatedAt > line.record.updatedAt &&
       !found.has(documentMark)
     ) {
       found.set(documentMark, { ...line, documentMark });
@@ -130,16 +111,16 @@ export function* findBase<Item extends StoredRecord>(
   comparison: Comparison<Item>,
   lines: readonly FileLine<Item>[],
   bases: readonly Base[],
-): Work<FoundBase | undefined> {
-  const { file, byId } = comparison;
+): Work<FoundBase<Item> | undefined> {
+  const { file, records } = comparison;
   const marks = marksOf(file);
   const marked = new Set(
     marks.flatMap(
       (mark) => bases.find((base) => base.marks.includes(mark)) ?? [],
     ),
   );
-  const opened: (OpenBase | undefined)[] = [];
-  for (const base of marked) opened.push(yield* open(base, byId));
+  const opened: (OpenBase<Item> | undefined)[] = [];
+  for (const base of marked) opened.push(yield* openBase(base, records));
   if (marked.size === 0) {
     // An export does not descend from a later one, whose edits it would seem to undo.
     const earlier = bases.filter(
@@ -164,7 +145,7 @@ export function* findBase<Item extends StoredRecord>(
     ),
   );
   const isSameFile = marked.size > 0 || lines.length * 2 > all.length;
-  const isOutdated = (base: OpenBase) =>
+  const isOutdated = (base: OpenBase<Item>) =>
     marked.size > 0
       ? base.marks.every((mark) => marks.includes(mark))
       : isSameFile &&

@@ -1,9 +1,10 @@
-import { type BaseLine, documentMarkOf } from "@/core/merge/base";
+import { documentMarkOf } from "@/core/merge/base";
 import {
   fingerprintAt,
   fingerprintsAt,
   NO_TEXT,
 } from "@/core/merge/fingerprint";
+import type { OpenLine } from "@/core/merge/openBase";
 import { pairOff } from "@/core/merge/pairing";
 import { pairClosest } from "@/core/merge/resemblance";
 import type { Comparison, FileLine } from "@/core/merge/types";
@@ -43,28 +44,30 @@ function* withoutCopies<Item extends StoredRecord>(
 export function* pairWithBase<Item extends StoredRecord>(
   comparison: Comparison<Item>,
   lines: readonly FileLine<Item>[],
-  baseLines: readonly BaseLine[],
-): Work<readonly BaseLine[]> {
+  baseLines: readonly OpenLine<Item>[],
+): Work<readonly OpenLine<Item>[]> {
   const { definition, file, givenColumns, byId } = comparison;
   const { columns, sameRecord, categoryColumn, toCells } = definition;
   let [fresh, vanished] = [lines, baseLines];
   let isLikely = false;
-  const join = (line: FileLine<Item>, base: BaseLine) => {
+  const join = (line: FileLine<Item>, base: OpenLine<Item>) => {
     line.base = base;
-    line.record = byId.get(base.id);
+    line.record = base.record;
     line.isLikely = isLikely;
   };
   function* pairBy(
     ofLine: (line: FileLine<Item>) => string,
-    ofBase: (line: BaseLine) => string,
+    ofBase: (line: OpenLine<Item>) => string,
     isOnlyUnique?: boolean,
   ) {
-    [fresh, vanished] = yield* pairOff(
+    const left = yield* pairOff(
       { items: fresh, keyOf: ofLine },
       { items: vanished, keyOf: ofBase },
       join,
       isOnlyUnique,
     );
+    [fresh, vanished] = left;
+    return left[2];
   }
   const pairByColumns = (some: readonly number[], isOnlyUnique?: boolean) => {
     const keyOf = ({ prints }: Printed) => {
@@ -75,7 +78,7 @@ export function* pairWithBase<Item extends StoredRecord>(
   };
   const identity = (
     sameRecord.certain[sameRecord.certain.length - 1] ?? []
-  ).filter((at) => at !== categoryColumn);
+  ).filter((at) => at !== categoryColumn && givenColumns.includes(at));
   const telling = givenColumns.filter((at) => columns[at]?.isTelling);
 
   if (lines[0]?.document) {
@@ -86,8 +89,11 @@ export function* pairWithBase<Item extends StoredRecord>(
     // Made from a version of its note that no base holds.
     fresh = fresh.filter(({ document }) => !byId.has(document?.id ?? ""));
   }
-  yield* pairByColumns(givenColumns);
-  yield* pairByColumns(identity, true);
+  const hasTwins = yield* pairByColumns(identity, true);
+  if (hasTwins) {
+    yield* pairByColumns(givenColumns);
+    yield* pairByColumns(identity, true);
+  }
   if (file.isExcerpt) return [];
   if (fresh.length === 0 || vanished.length === 0) return vanished;
 
@@ -123,11 +129,11 @@ export function* pairWithBase<Item extends StoredRecord>(
     ),
     yield* mapEach(fresh.length > 0 ? vanished : [], (line) => {
       // A base keeps no text, so the record's stands in for it.
-      const record = byId.get(line.id);
+      const { record } = line;
       return profileOf(line, record && toCells(record));
     }),
     (line, base) => {
-      join(fresh[line] as FileLine<Item>, vanished[base] as BaseLine);
+      join(fresh[line] as FileLine<Item>, vanished[base] as OpenLine<Item>);
       taken.add(base);
     },
   );

@@ -26,16 +26,18 @@ export function* findShared<Item>({
 
 /**
  * Pairs off items with equal keys, one to one and in order, and gives those that
- * are left. With `isOnlyUnique`, a key pairs only where each side has it once.
+ * are left. With `isOnlyUnique`, a key pairs only where each side has it once,
+ * and `hasTwins` tells whether any was passed over for that.
  */
 export function* pairOff<Left, Right>(
   left: Side<Left>,
   right: Side<Right>,
   onPair: (left: Left, right: Right) => void,
   isOnlyUnique = false,
-): Work<[readonly Left[], readonly Right[]]> {
+): Work<[left: readonly Left[], right: readonly Right[], hasTwins: boolean]> {
   const { length } = right.items;
-  if (left.items.length === 0 || length === 0) return [left.items, right.items];
+  if (left.items.length === 0 || length === 0)
+    return [left.items, right.items, false];
   // The first index of each key, and from each index the next with that key.
   const firsts = new Map<string, number>();
   const next = new Int32Array(length);
@@ -55,6 +57,7 @@ export function* pairOff<Left, Right>(
   });
 
   const unpaired: Left[] = [];
+  let hasTwins = false;
   const isTaken = new Uint8Array(length);
   const lastTaken = new Int32Array(length);
   yield* each(left.items, (item, at) => {
@@ -67,9 +70,14 @@ export function* pairOff<Left, Right>(
       : isTaken[first]
         ? (next[lastTaken[first] as number] as number)
         : first;
+    hasTwins ||= isUnclear && first !== NONE;
     if (index === NONE) return void unpaired.push(item);
     isTaken[(lastTaken[first] = index)] = 1;
     onPair(item, right.items[index] as Right);
   });
-  return [unpaired, right.items.filter((_, index) => !isTaken[index])];
+  return [
+    unpaired,
+    right.items.filter((_, index) => !isTaken[index]),
+    hasTwins,
+  ];
 }

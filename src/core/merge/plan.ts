@@ -1,8 +1,9 @@
 import range from "lodash/range";
 import type { CheckedFile } from "@/core/formats/types";
-import { type BaseLine, isAsInBase, STANDING } from "@/core/merge/base";
+import { isAsInBase, STANDING } from "@/core/merge/base";
 import { toFileLines } from "@/core/merge/fileLines";
 import { findBase, marksOf } from "@/core/merge/findBase";
+import type { OpenLine } from "@/core/merge/openBase";
 import { pairWithBase } from "@/core/merge/pairWithBase";
 import { pairWithRecords } from "@/core/merge/pairWithRecords";
 import { settleRepeatedKeys, withoutFurtherCopies } from "@/core/merge/repeats";
@@ -31,7 +32,7 @@ function* compare<Item extends StoredRecord>(
   const byId = new Map<string, Item>();
   const byKey = new Map<string, Item>();
   yield* each(context.records, (record) => {
-    byId.set(record.id, record);
+    if (file.lines[0]?.document) byId.set(record.id, record);
     if (uniqueKeyOf) byKey.set(uniqueKeyOf(record), record);
   });
   return {
@@ -87,9 +88,9 @@ function* findRows<Item extends StoredRecord>(
 
 /** Records whose line is gone, unless the app has changed them. */
 function* findMissing<Item extends StoredRecord>(
-  { definition, byId }: Comparison<Item>,
+  { definition }: Comparison<Item>,
   lines: readonly FileLine<Item>[],
-  vanished: readonly BaseLine[],
+  vanished: readonly OpenLine<Item>[],
 ): Work<PlanRow<Item>[]> {
   const missing: PlanRow<Item>[] = [];
   const seen = new Set<Item | undefined>();
@@ -97,7 +98,7 @@ function* findMissing<Item extends StoredRecord>(
     seen.add(record),
   );
   yield* each(vanished, (line) => {
-    const record = byId.get(line.id);
+    const { record } = line;
     if (!record || seen.has(record)) return;
     seen.add(record);
     const cells = definition.toCells(record);

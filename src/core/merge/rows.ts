@@ -60,12 +60,12 @@ export const toNewCells = <Item extends StoredRecord>(
 
 /** One entry with both meanings where the key is the same, or else a second record. */
 const keepingBoth = <Item extends StoredRecord>(
-  { definition, byKey }: Comparison<Item>,
+  { definition }: Comparison<Item>,
   mine: Cells,
   theirs: Cells,
 ): PlanRow<Item>["ifBoth"] => {
   const { key, value } = definition.entryColumns ?? {};
-  if (key === undefined || !byKey.has(theirs[key] as string))
+  if (key === undefined || mine[key] !== theirs[key])
     return { cells: theirs, isNew: true };
   const cells =
     mine[value as number] !== theirs[value as number] &&
@@ -122,8 +122,12 @@ const rowsWithBase = <Item extends StoredRecord>(
 ): PlanRow<Item>[] => {
   const merged = mergeThreeWays(comparison, source, base, record, before);
   const ifMine = filed(comparison, merged.ifMine);
-  const ifTheirs = filed(comparison, merged.ifTheirs);
-  const reverted = filed(comparison, merged.reverted);
+  const ifTheirs = merged.ifTheirs
+    ? filed(comparison, merged.ifTheirs)
+    : ifMine;
+  const reverted = merged.reverted
+    ? filed(comparison, merged.reverted)
+    : ifMine;
   const change = (cells: Cells, reason?: ConflictReason) =>
     toChange(comparison, source, before, cells, reason);
   const isAnyKept = !areEqual(reverted, ifTheirs);

@@ -11,10 +11,10 @@ import type { Cells } from "@/core/sections/types";
 export type Merged = {
   /** With the app's side of each conflict. */
   ifMine: Cells;
-  /** With the file's side of each conflict. */
-  ifTheirs: Cells;
-  /** With the file's side of all that the app changed. */
-  reverted: Cells;
+  /** With the file's side of each conflict, if there is one. */
+  ifTheirs?: Cells;
+  /** With the file's side of all that the app changed, if it changed anything. */
+  reverted?: Cells;
 };
 
 /** The columns in which a line differs from its base. An empty category is no change. */
@@ -58,34 +58,36 @@ export const mergeThreeWays = <Item extends StoredRecord>(
   const { definition, givenColumns } = comparison;
   const edited = editedColumns(comparison, line, base);
   const cells = withoutGuards(line);
-  const merged = { ifMine: mine, ifTheirs: mine, reverted: mine };
+  let ifMine = mine;
+  const conflicting: number[] = [];
+  const changedInApp: number[] = [];
+  const theirsAt = (at: number) =>
+    cells[at] || (definition.columns[at]?.preset ?? "");
   for (const at of givenColumns) {
-    if (
-      cells[at] === mine[at] ||
-      (at === definition.categoryColumn && !cells[at])
-    )
+    const ours = mine[at] as string;
+    const theirs = theirsAt(at);
+    if (theirs === ours || (at === definition.categoryColumn && !cells[at]))
       continue;
-    const { preset = "", isMergedByLine } = definition.columns[at] ?? {};
-    const [ours, theirs] = [mine[at] as string, cells[at] || preset];
-    const isMineAsBefore = isAsInBase(definition, base, record, ours, at);
-    if (isMineAsBefore && !edited.includes(at)) continue;
-    merged.reverted = withCell(merged.reverted, at, theirs);
+    if (isAsInBase(definition, base, record, ours, at)) {
+      if (edited.includes(at)) ifMine = withCell(ifMine, at, theirs);
+      continue;
+    }
+    changedInApp.push(at);
     if (!edited.includes(at)) continue;
-
-    const both =
-      !isMineAsBefore && isMergedByLine
-        ? mergeLines(ours, base.detail, theirs)
-        : undefined;
-    const fitting =
-      both !== undefined && areValid(definition, withCell(mine, at, both))
-        ? both
-        : undefined;
-    merged.ifMine = withCell(
-      merged.ifMine,
-      at,
-      isMineAsBefore ? theirs : (fitting ?? ours),
-    );
-    merged.ifTheirs = withCell(merged.ifTheirs, at, fitting ?? theirs);
+    const both = definition.columns[at]?.isMergedByLine
+      ? mergeLines(ours, base.detail, theirs)
+      : undefined;
+    if (both !== undefined && areValid(definition, withCell(mine, at, both)))
+      ifMine = withCell(ifMine, at, both);
+    else conflicting.push(at);
   }
-  return merged;
+  const withTheirs = (columns: readonly number[]) =>
+    columns.length > 0
+      ? ifMine.map((cell, at) => (columns.includes(at) ? theirsAt(at) : cell))
+      : undefined;
+  return {
+    ifMine,
+    ifTheirs: withTheirs(conflicting),
+    reverted: withTheirs(changedInApp),
+  };
 };

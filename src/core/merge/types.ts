@@ -43,6 +43,7 @@ export type FileLine<Item> = {
 export type Comparison<Item extends StoredRecord> = PlanContext<Item> & {
   definition: SectionDefinition<Item>;
   file: CheckedFile;
+  /** Empty unless the lines are documents, which have ids. */
   byId: ReadonlyMap<string, Item>;
   /** Empty where the section has no unique keys. */
   byKey: ReadonlyMap<string, Item>;
