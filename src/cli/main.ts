@@ -1,7 +1,17 @@
 import { CHECK_FILE_USAGE, checkFile } from "@/cli/checkFile";
-import { serve, SERVE_USAGE } from "@/cli/serve";
 import { Refusal } from "@/utils/functions/problem";
 import { describeProblem } from "@/utils/translates/i18n";
+
+const SERVE_USAGE = "Usage: personal-diary-todo [--port NUMBER]";
+
+const fail = (error: unknown) => {
+  const message =
+    error instanceof Refusal
+      ? describeProblem(error.problem)
+      : (error as Error).message;
+  process.stderr.write(`${message}\n`);
+  process.exitCode = 1;
+};
 
 const args = process.argv.slice(2);
 
@@ -13,13 +23,9 @@ try {
   } else if (args[0] === "check-file") {
     process.stdout.write(`${JSON.stringify(checkFile(args.slice(1)))}\n`);
   } else {
-    serve(args);
+    // Loading Node's server would slow check-file down.
+    import("@/cli/serve").then(({ serve }) => serve(args)).catch(fail);
   }
 } catch (error) {
-  const message =
-    error instanceof Refusal
-      ? describeProblem(error.problem)
-      : (error as Error).message;
-  process.stderr.write(`${message}\n`);
-  process.exitCode = 1;
+  fail(error);
 }

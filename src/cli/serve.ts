@@ -5,7 +5,6 @@ import sirv from "sirv";
 
 /** A browser keeps data by address, so the port must not change between runs. */
 const DEFAULT_PORT = "8417";
-export const SERVE_USAGE = `Usage: personal-diary-todo [--port ${DEFAULT_PORT}]`;
 
 const fail = (message: string): never => {
   process.stderr.write(`${message}\n`);

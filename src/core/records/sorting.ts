@@ -113,16 +113,30 @@ function* sortRoughly<Item>(
   items: readonly Item[],
   keyOf: (item: Item) => string,
 ): Work<Item[]> {
-  // As texts that end in their index, which `sort` orders without a callback.
-  const runs: string[][] = [];
+  // Piled by their first two letters, so that little is left to sort and merge.
+  const piles = new Map<number, string[]>();
+  const addToPile = (text: string) => {
+    const start = text.charCodeAt(0) * 0x10000 + text.charCodeAt(1);
+    if (!piles.get(start)?.push(text)) piles.set(start, [text]);
+  };
   for (let from = 0; from < items.length; from += RUN_SIZE) {
+    // As texts that end in their index, which `sort` orders without a callback.
     const texts = items
       .slice(from, from + RUN_SIZE)
       .map((item, at) => keyOf(item) + BEFORE_INDEX + (INDEX_BASE + from + at));
-    runs.push(foldAll(texts).sort());
-    yield from / items.length / 2;
+    foldAll(texts).forEach(addToPile);
+    yield from / items.length;
   }
-  const sorted = yield* mergeRuns(runs, (a, b) => (a < b ? -1 : 1));
+  const sorted: string[] = [];
+  for (const [, pile] of [...piles].sort((a, b) => a[0] - b[0])) {
+    const runs = chunk(pile, RUN_SIZE);
+    for (const run of runs) {
+      run.sort();
+      yield sorted.length / items.length;
+    }
+    const merged = yield* mergeRuns(runs, (a, b) => (a < b ? -1 : 1));
+    merged.forEach((text) => sorted.push(text));
+  }
   const toItem = (text: string) =>
     items[Number(text.slice(-INDEX_DIGITS)) - INDEX_BASE] as Item;
   return yield* mapEach(sorted, toItem);
