@@ -33,10 +33,10 @@ export type BaseLine = {
   id: string;
 };
 
-const NO_GUARDS = 48;
+const GUARD_DIGITS = "0123456789abcdefghijklmnopqrstuv";
 
 export const packLine = (line: BaseLine): string =>
-  `${line.standing}${String.fromCharCode(NO_GUARDS + line.guards)}${line.prints} ${line.documentMark} ${line.detail} ${line.id}`;
+  `${line.standing}${GUARD_DIGITS[line.guards]}${line.prints} ${line.documentMark} ${line.detail} ${line.id}`;
 
 export const unpackLine = (text: string): BaseLine => {
   const first = text.indexOf(" ");
@@ -44,7 +44,7 @@ export const unpackLine = (text: string): BaseLine => {
   const third = text.indexOf(" ", second + 1);
   return {
     standing: text.charAt(0),
-    guards: text.charCodeAt(1) - NO_GUARDS,
+    guards: GUARD_DIGITS.indexOf(text.charAt(1)),
     prints: text.slice(2, first),
     documentMark: text.slice(first + 1, second),
     detail: text.slice(second + 1, third),

@@ -12,15 +12,7 @@ function* findSpellings<Item extends StoredRecord>(
   column: number,
 ): Work<Map<string, string>> {
   const spellings = new Map<string, string>();
-  const strangers: string[] = [];
-  yield* each(
-    file.lines,
-    ({ cells }) =>
-      byKey.has(cells[column] as string) ||
-      strangers.push(cells[column] as string),
-  );
-  if (!uniqueKeyOf || strangers.length === 0) return spellings;
-
+  if (!uniqueKeyOf) return spellings;
   /** By plain form, for the few keys that anyone spells otherwise. */
   const chosen = new Map<string, string | undefined>();
   const note = (key: string, isStored: boolean) => {
@@ -34,8 +26,10 @@ function* findSpellings<Item extends StoredRecord>(
     );
   };
   yield* each(records, (record) => note(uniqueKeyOf(record), true));
-  yield* each(strangers, (key) => note(key, false));
-  yield* each(chosen.size > 0 ? strangers : [], (key) => {
+  yield* each(file.lines, ({ cells }) => note(cells[column] as string, false));
+  yield* each(chosen.size > 0 ? file.lines : [], ({ cells }) => {
+    const key = cells[column] as string;
+    if (byKey.has(key)) return;
     const plain = lookAlikeKey(key);
     const spelling = chosen.get(plain);
     if (spelling !== undefined) spellings.set(key, spelling);
