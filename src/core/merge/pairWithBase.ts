@@ -6,7 +6,12 @@ import {
 } from "@/core/merge/fingerprint";
 import type { OpenLine } from "@/core/merge/openBase";
 import { pairOff } from "@/core/merge/pairing";
-import { pairClosest } from "@/core/merge/resemblance";
+import {
+  byField,
+  byFieldOrLetters,
+  type Clues,
+  pairClosest,
+} from "@/core/merge/resemblance";
 import type { Comparison, FileLine } from "@/core/merge/types";
 import type { StoredRecord } from "@/core/records/types";
 import { joinCells } from "@/core/sections/cells";
@@ -80,6 +85,34 @@ export function* pairWithBase<Item extends StoredRecord>(
     sameRecord.certain[sameRecord.certain.length - 1] ?? []
   ).filter((at) => at !== categoryColumn && givenColumns.includes(at));
   const telling = givenColumns.filter((at) => columns[at]?.isTelling);
+  function* pairResembling(cluesOf: Clues) {
+    if (fresh.length === 0 || vanished.length === 0) return;
+    const unknown = fresh;
+    fresh = yield* withoutCopies(comparison, lines, unknown);
+    const profileOf = ({ prints }: Printed, cells: Cells | undefined) => ({
+      texts: telling.map((at) => cells?.[at] ?? ""),
+      prints: telling.map((at) => fingerprintAt(prints, at)),
+    });
+    const taken = new Set<number>();
+    yield* pairClosest(
+      yield* mapEach(vanished.length > 0 ? fresh : [], (line) =>
+        profileOf(line, line.cells),
+      ),
+      yield* mapEach(fresh.length > 0 ? vanished : [], (line) => {
+        // A base keeps no text, so the record's stands in for it.
+        const { record } = line;
+        return profileOf(line, record && toCells(record));
+      }),
+      cluesOf,
+      (line, base) => {
+        join(fresh[line] as FileLine<Item>, vanished[base] as OpenLine<Item>);
+        taken.add(base);
+      },
+    );
+    fresh = unknown.filter(({ base }) => !base);
+    vanished = vanished.filter((_, at) => !taken.has(at));
+  }
+  const isBulkEdit = () => Math.min(fresh.length, vanished.length) > BULK_EDIT;
 
   if (lines[0]?.document) {
     yield* pairBy(
@@ -112,33 +145,10 @@ export function* pairWithBase<Item extends StoredRecord>(
 
   isLikely = true;
   for (const column of [...telling].reverse()) {
-    if (Math.min(fresh.length, vanished.length) > BULK_EDIT)
-      yield* pairByColumns([column], true);
+    if (isBulkEdit()) yield* pairByColumns([column], true);
   }
-  if (fresh.length === 0 || vanished.length === 0) return vanished;
-  const unknown = fresh;
-  fresh = yield* withoutCopies(comparison, lines, unknown);
-  const profileOf = ({ prints }: Printed, cells: Cells | undefined) => ({
-    texts: telling.map((at) => cells?.[at] ?? ""),
-    prints: telling.map((at) => fingerprintAt(prints, at)),
-  });
-  const taken = new Set<number>();
-  yield* pairClosest(
-    yield* mapEach(vanished.length > 0 ? fresh : [], (line) =>
-      profileOf(line, line.cells),
-    ),
-    yield* mapEach(fresh.length > 0 ? vanished : [], (line) => {
-      // A base keeps no text, so the record's stands in for it.
-      const { record } = line;
-      return profileOf(line, record && toCells(record));
-    }),
-    (line, base) => {
-      join(fresh[line] as FileLine<Item>, vanished[base] as OpenLine<Item>);
-      taken.add(base);
-    },
-  );
-  fresh = unknown.filter(({ base }) => !base);
-  vanished = vanished.filter((_, at) => !taken.has(at));
+  if (isBulkEdit()) yield* pairResembling(byField);
+  yield* pairResembling(byFieldOrLetters);
   // Among those with the same text, it does not matter which is which.
   yield* pairByColumns(telling);
   yield* pairByColumns(identity);

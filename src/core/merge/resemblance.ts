@@ -34,21 +34,26 @@ const toCandidate = ({ texts, prints }: Profile, index: number): Candidate => ({
   nextScore: -1,
 });
 
-const cluesOf = ({ prints, wordings }: Candidate): string[] => {
-  const ends = wordings.map(({ text }) =>
+export type Clues = (candidate: Candidate) => string[];
+
+/** Finds those that have an equal field. */
+export const byField: Clues = ({ prints }) =>
+  prints.filter((print) => print !== NO_TEXT);
+
+/** Also finds those that share a few letters, at several times the cost. */
+export const byFieldOrLetters: Clues = (candidate) => {
+  const ends = candidate.wordings.map(({ text }) =>
     text.length > 2 * CLUE.fromEachEnd
       ? text.slice(0, CLUE.fromEachEnd) + text.slice(-CLUE.fromEachEnd)
       : text,
   );
-  return [
-    ...prints.filter((print) => print !== NO_TEXT),
-    ...runsIn(ends.join(""), CLUE.length),
-  ];
+  return [...byField(candidate), ...runsIn(ends.join(""), CLUE.length)];
 };
 
 /** Returns a function that gives the few of `all` that are worth comparing with one. */
 function* createShortlister(
   all: readonly Candidate[],
+  cluesOf: Clues,
 ): Work<(one: Candidate) => Iterable<Candidate>> {
   if (all.length <= COMPARED) return () => all;
   const byClue = new Map<string, Candidate[]>();
@@ -73,17 +78,20 @@ const offer = (to: Candidate, other: Candidate, score: number) => {
   if (score > to.score) [to.closest, to.score] = [other, score];
 };
 
+// Synonyms share a long value, which leaves the closer key only a small lead.
 const isClear = ({ score, nextScore }: Candidate) =>
-  score - nextScore > CLEAR_LEAD;
+  score - nextScore > Math.min(CLEAR_LEAD, 1 + AGREEMENT - score);
 
 /** Pairs those that are each other's only or clearly closest match, by index. */
 export function* pairClosest(
   fresh: readonly Profile[],
   vanished: readonly Profile[],
+  cluesOf: Clues,
   onPair: (fresh: number, vanished: number) => void,
 ): Work<void> {
   const shortlist = yield* createShortlister(
     yield* mapEach(vanished, toCandidate),
+    cluesOf,
   );
   const candidates = yield* mapEach(fresh, (profile, index) => {
     const one = toCandidate(profile, index);

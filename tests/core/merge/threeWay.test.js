@@ -444,3 +444,29 @@ describe("to-dos", () => {
     );
   });
 });
+
+test.each([2, 2400])(
+  "%i corrected keys, in pairs that share a long value, each keep their record",
+  async (count) => {
+    const meaning = Array.from({ length: 60 }, (_, at) =>
+      (at * 7919 + 1e6).toString(36),
+    ).join(" ");
+    const { app, file } = await exported(
+      "dictionary",
+      Array.from(
+        { length: count },
+        (_, at) =>
+          `${at % 2 ? "Sofa" : "Kanapee"} ${at} (m)\t${at >> 1}: ${meaning}\tHome`,
+      ),
+    );
+    const keysById = async () =>
+      new Map((await app.records()).map(({ id, key }) => [id, key]));
+    const before = await keysById();
+
+    await app.import(file.replaceAll("(m)", "(n)"));
+
+    expect([...(await keysById())]).toEqual(
+      [...before].map(([id, key]) => [id, key.replace("(m)", "(n)")]),
+    );
+  },
+);
