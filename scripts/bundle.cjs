@@ -31,6 +31,8 @@ const bundle = () => {
       platform: "node",
       bundle: true,
       minify: true,
+      // Few files need these, and every run would have to parse them.
+      external: ["fflate", "htmlparser2", "entities", "js-yaml", "numfmt"],
       metafile: true,
       write: false,
     });
