@@ -1,10 +1,17 @@
-import type { CheckedLines, Line } from "@/core/formats/types";
+import type { CheckedLines, InvalidLine, Line } from "@/core/formats/types";
 import type { SectionColumns } from "@/core/sections/types";
 import type { Problem } from "@/utils/functions/problem";
 import { abridge } from "@/utils/functions/text";
 import { each, type Work } from "@/utils/functions/work";
 
 const SHOWN_CHARACTERS = 200;
+
+/** A line as the preview lists it, with the start of its text. */
+export const toInvalidLine = (
+  line: number,
+  text: string,
+  problem: Problem,
+): InvalidLine => ({ line, text: abridge(text, SHOWN_CHARACTERS), problem });
 
 /** Sorts lines into valid and invalid. `source` gives a line's text to show. */
 export function* checkLines(
@@ -21,8 +28,7 @@ export function* checkLines(
       if (!definition.isEmpty?.(candidate.cells)) checked.lines.push(candidate);
       return;
     }
-    const text = abridge(source(index), SHOWN_CHARACTERS);
-    checked.invalid.push({ line: candidate.line, text, problem });
+    checked.invalid.push(toInvalidLine(candidate.line, source(index), problem));
   });
   return checked;
 }

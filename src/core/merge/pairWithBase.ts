@@ -95,9 +95,7 @@ export function* pairWithBase<Item extends StoredRecord>(
     });
     const taken = new Set<number>();
     yield* pairClosest(
-      yield* mapEach(vanished.length > 0 ? fresh : [], (line) =>
-        profileOf(line, line.cells),
-      ),
+      yield* mapEach(fresh, (line) => profileOf(line, line.cells)),
       yield* mapEach(fresh.length > 0 ? vanished : [], (line) => {
         // A base keeps no text, so the record's stands in for it.
         const { record } = line;

@@ -1,3 +1,4 @@
+import { toInvalidLine } from "@/core/formats/checkLines";
 import type { InvalidLine } from "@/core/formats/types";
 import { createLinePrinter } from "@/core/merge/base";
 import { findShared } from "@/core/merge/pairing";
@@ -5,7 +6,6 @@ import type { Comparison, FileLine } from "@/core/merge/types";
 import type { StoredRecord } from "@/core/records/types";
 import { withCell } from "@/core/sections/cells";
 import { joinMeanings } from "@/core/sections/meanings";
-import { abridge } from "@/utils/functions/text";
 import { each, filterEach, type Work } from "@/utils/functions/work";
 
 /** One line with every meaning. A line whose meaning does not fit is invalid. */
@@ -21,8 +21,7 @@ const joinLines = <Item extends StoredRecord>(
       (cell, at) => cell || (joined[at] ?? ""),
     );
     const problem = createCheck([])(next);
-    if (problem)
-      invalid.push({ line, text: abridge(cells.join("\t"), 200), problem });
+    if (problem) invalid.push(toInvalidLine(line, cells.join("\t"), problem));
     return problem ? joined : next;
   }, []);
 
